@@ -1,3 +1,8 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
+  plugins: [
+    ['module:react-native-dotenv', { allowlist: ['API_URL'], allowUndefined: false, quiet: true }],
+    // Must be the last plugin.
+    'react-native-worklets/plugin',
+  ],
 };

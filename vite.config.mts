@@ -1,0 +1,29 @@
+import babel from '@rolldown/plugin-babel';
+import react from '@vitejs/plugin-react';
+import { defineConfig } from 'vite';
+import svgr from 'vite-plugin-svgr';
+
+// Libraries ship their browser code in `.web.*` files, and some ship JSX in `.js` files.
+const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.jsx', '.json'];
+const moduleTypes = { '.js': 'jsx' } as const;
+
+export default defineConfig(({ mode }) => ({
+  root: 'dev',
+  cacheDir: '../node_modules/.vite',
+  plugins: [
+    svgr({ include: '**/*.svg', svgrOptions: { native: true } }),
+    react(),
+    babel({ include: /\/src\/app\/.*\.tsx?$/, plugins: ['react-native-worklets/plugin'] }),
+  ],
+  define: { global: 'globalThis', __DEV__: JSON.stringify(mode === 'development') },
+  resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
+  optimizeDeps: { include: ['react-native-svg'], rolldownOptions: { moduleTypes, resolve: { extensions } } },
+  server: { host: '127.0.0.1', strictPort: true },
+  preview: { host: '127.0.0.1', strictPort: true },
+  build: {
+    emptyOutDir: true,
+    chunkSizeWarningLimit: Infinity,
+    reportCompressedSize: false,
+    rolldownOptions: { moduleTypes },
+  },
+}));
