@@ -1,0 +1,63 @@
+import { Pressable, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { MIN_TOUCH_TARGET, radius, shadows, spacing } from '../styles/metrics';
+import { createThemedStyles } from '../styles/theme';
+import { MAX_COMPACT_FONT_SCALE } from '../styles/typography';
+import { Text } from './Text';
+
+type Props<Value> = {
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+  style?: StyleProp<ViewStyle>;
+};
+
+/** Each segment is a full-height touch target; the slimmer track is drawn behind them. */
+export function SegmentedControl<Value extends string>({ options, value, onChange, style }: Props<Value>) {
+  const styles = useStyles();
+  return (
+    <View role="tablist" style={[styles.control, style]}>
+      <View style={styles.track} />
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Pressable
+            key={option.value}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onChange(option.value)}
+            style={({ pressed }) => [styles.segment, pressed && styles.pressed]}
+          >
+            <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
+              <Text
+                variant="label"
+                color={isSelected ? 'text' : 'textSecondary'}
+                align="center"
+                maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+              >
+                {option.label}
+              </Text>
+            </View>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  control: { flexDirection: 'row', paddingHorizontal: 3 },
+  track: {
+    position: 'absolute',
+    top: 6,
+    bottom: 6,
+    left: 0,
+    right: 0,
+    borderRadius: radius.control,
+    backgroundColor: colors.track,
+  },
+  segment: { flexGrow: 1, flexShrink: 1, minHeight: MIN_TOUCH_TARGET, paddingVertical: 9 },
+  pressed: { opacity: 0.6 },
+  thumb: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.md, borderRadius: 9 },
+  selectedThumb: { backgroundColor: colors.raised, boxShadow: shadows.raised },
+}));

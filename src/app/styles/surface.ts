@@ -1,0 +1,19 @@
+import { createContext, useContext } from 'react';
+
+import type { ColorName } from './colors';
+import { useTheme } from './theme';
+
+export type SurfaceName = Extract<ColorName, 'background' | 'backgroundGrouped' | 'card'>;
+
+/** The colour behind a component, provided by screens, cards and sheets. */
+export const SurfaceContext = createContext<SurfaceName>('background');
+
+export function useSurfaceColor(): string {
+  return useTheme().colors[useContext(SurfaceContext)];
+}
+
+/** Returns a fill for inputs and neutral controls that is visible on the current surface. */
+export function useFieldColor(): string {
+  const { colors } = useTheme();
+  return useContext(SurfaceContext) === 'backgroundGrouped' ? colors.card : colors.field;
+}

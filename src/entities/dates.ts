@@ -1,0 +1,114 @@
+import moment from 'moment';
+
+/** A calendar day in the phone's time zone, as `YYYY-MM-DD`. Day keys sort chronologically as strings. */
+export type DayKey = string;
+
+/** A `Date`, an ISO 8601 instant, epoch milliseconds, or a `DayKey` (read as local midnight). */
+export type DateInput = Date | string | number;
+
+export const MINUTE_MS = 60_000;
+export const MINUTES_PER_HOUR = 60;
+export const MINUTES_PER_DAY = 1440;
+export const DAYS_PER_WEEK = 7;
+
+const NEAR_DAY_NAMES: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
+
+export function toDayKey(date: DateInput): DayKey {
+  return moment(date).format('YYYY-MM-DD');
+}
+
+export function addDays(day: DayKey, dayCount: number): DayKey {
+  return toDayKey(moment(day).add(dayCount, 'days').toDate());
+}
+
+export function addMonths(day: DayKey, monthCount: number): DayKey {
+  return toDayKey(moment(day).add(monthCount, 'months').toDate());
+}
+
+export function getWeekStart(date: DateInput): DayKey {
+  return toDayKey(moment(date).startOf('isoWeek').toDate());
+}
+
+export function getMonthStart(date: DateInput): DayKey {
+  return toDayKey(moment(date).startOf('month').toDate());
+}
+
+export function listDays(firstDay: DayKey, dayCount: number): DayKey[] {
+  return Array.from({ length: dayCount }, (_, index) => addDays(firstDay, index));
+}
+
+export function isWeekend(date: DateInput): boolean {
+  return moment(date).isoWeekday() > 5;
+}
+
+/** Counts calendar days from `from` to `to`; the result is negative when `to` is earlier. */
+export function countDaysBetween(from: DateInput, to: DateInput): number {
+  return moment(to).startOf('day').diff(moment(from).startOf('day'), 'days');
+}
+
+/** Returns the wall-clock minutes since midnight. */
+export function getMinuteOfDay(date: DateInput): number {
+  const time = moment(date);
+  return time.hours() * MINUTES_PER_HOUR + time.minutes();
+}
+
+/** Returns the instant at the wall-clock time `minuteOfDay` on `day`. */
+export function getInstantOnDay(day: DayKey, minuteOfDay: number): Date {
+  return moment(day)
+    .set({ hour: Math.floor(minuteOfDay / MINUTES_PER_HOUR), minute: minuteOfDay % MINUTES_PER_HOUR })
+    .toDate();
+}
+
+/** "09:05" */
+export function formatTime(date: DateInput): string {
+  return moment(date).format('HH:mm');
+}
+
+/** "10:00 – 11:30" */
+export function formatTimeRange(start: DateInput, end: DateInput): string {
+  return `${formatTime(start)} – ${formatTime(end)}`;
+}
+
+function formatWithYearIfOther(date: DateInput, now: DateInput, pattern: string): string {
+  return moment(date).format(moment(date).isSame(now, 'year') ? pattern : `${pattern} YYYY`);
+}
+
+/** "Tuesday 12 January", with the year when it differs from that of `now`. */
+export function formatLongDate(date: DateInput, now: DateInput): string {
+  return formatWithYearIfOther(date, now, 'dddd D MMMM');
+}
+
+/** "Wed 13 Jan", with the year when it differs from that of `now`. */
+export function formatShortDate(date: DateInput, now: DateInput): string {
+  return formatWithYearIfOther(date, now, 'ddd D MMM');
+}
+
+/** "30 March", with the year when it differs from that of `now`. */
+export function formatDayAndMonth(date: DateInput, now: DateInput): string {
+  return formatWithYearIfOther(date, now, 'D MMMM');
+}
+
+/** Returns "Yesterday", "Today" or "Tomorrow", and undefined for any other day. */
+export function getNearDayName(date: DateInput, now: DateInput): string | undefined {
+  return NEAR_DAY_NAMES[countDaysBetween(now, date)];
+}
+
+/** "Today", "Yesterday", "Tomorrow", the weekday within six days of `now`, otherwise "4 Jan". */
+export function formatRelativeDay(date: DateInput, now: DateInput): string {
+  const isWithinWeek = Math.abs(countDaysBetween(now, date)) < DAYS_PER_WEEK;
+  return (
+    getNearDayName(date, now) ??
+    (isWithinWeek ? moment(date).format('dddd') : formatWithYearIfOther(date, now, 'D MMM'))
+  );
+}
+
+/** For list rows: the time when `date` is today, otherwise the relative day. */
+export function formatTimestamp(date: DateInput, now: DateInput): string {
+  return moment(date).isSame(now, 'day') ? formatTime(date) : formatRelativeDay(date, now);
+}
+
+/** For use inside a sentence: "today at 08:12", "on Monday at 08:00", "on 4 Jan at 08:00". */
+export function formatDayAndTime(date: DateInput, now: DateInput): string {
+  const day = getNearDayName(date, now)?.toLowerCase() ?? `on ${formatRelativeDay(date, now)}`;
+  return `${day} at ${formatTime(date)}`;
+}
