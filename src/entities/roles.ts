@@ -1,0 +1,6 @@
+export const ROLE_LABELS = {
+  participant: 'Participant',
+  employee: 'Employee',
+  editor: 'Editor',
+  admin: 'Administrator',
+};
