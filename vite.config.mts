@@ -1,3 +1,5 @@
+import path from 'node:path';
+
 import babel, { defineRolldownBabelPreset } from '@rolldown/plugin-babel';
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
@@ -5,6 +7,7 @@ import svgr from 'vite-plugin-svgr';
 
 // Libraries ship their browser code in `.web.*` files, and some ship JSX in `.js` files.
 const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.jsx', '.json'];
+const pages = ['dev/index.html', 'dev/phone.html'].map((page) => path.join(import.meta.dirname, page));
 const moduleTypes = { '.js': 'jsx' } as const;
 
 /** Without this plugin, animations in the app and in the listed libraries never update. */
@@ -36,6 +39,6 @@ export default defineConfig(({ mode }) => ({
     emptyOutDir: true,
     chunkSizeWarningLimit: Infinity,
     reportCompressedSize: false,
-    rolldownOptions: { input: ['dev/index.html', 'dev/phone.html'], moduleTypes },
+    rolldownOptions: { input: pages, moduleTypes },
   },
 }));

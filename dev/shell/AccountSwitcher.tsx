@@ -19,7 +19,7 @@ export function AccountSwitcher({ onSignedIn }: Props) {
   const login = useMutation({ mutationFn: requestLogin, onSuccess: onSignedIn });
 
   return (
-    <section>
+    <section className="accounts">
       <h2>Sign in as</h2>
       {accounts.map((account) => (
         <button key={account.email} className="row" title={account.email} onClick={() => login.mutate(account)}>

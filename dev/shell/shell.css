@@ -127,6 +127,10 @@ details {
   background-position: right;
 }
 
+.accounts {
+  grid-row: span 2;
+}
+
 .mailbox {
   grid-column: 1 / -1;
   max-height: 260px;
