@@ -1,0 +1,3 @@
+from skillyard.core.runtime import Job
+
+JOBS: list[Job] = []

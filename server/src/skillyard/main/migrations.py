@@ -1,0 +1,13 @@
+from alembic import command
+from alembic.config import Config
+
+
+def create_alembic_config(database_url: str) -> Config:
+    config = Config(attributes={"database_url": database_url})
+    config.set_main_option("script_location", "skillyard:migrations")
+    return config
+
+
+def migrate_database(database_url: str) -> None:
+    """Runs its own event loop, so call it outside one."""
+    command.upgrade(create_alembic_config(database_url), "head")
