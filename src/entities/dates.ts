@@ -37,6 +37,12 @@ export function listDays(firstDay: DayKey, dayCount: number): DayKey[] {
   return Array.from({ length: dayCount }, (_, index) => addDays(firstDay, index));
 }
 
+/** Returns the epoch milliseconds of the midnights that begin and end `day`. */
+export function getDayBounds(day: DayKey): { startMs: number; endMs: number } {
+  const midnight = moment(day);
+  return { startMs: midnight.valueOf(), endMs: midnight.add(1, 'day').valueOf() };
+}
+
 export function isWeekend(date: DateInput): boolean {
   return moment(date).isoWeekday() > 5;
 }
@@ -67,6 +73,18 @@ export function formatTime(date: DateInput): string {
 /** "10:00 – 11:30" */
 export function formatTimeRange(start: DateInput, end: DateInput): string {
   return `${formatTime(start)} – ${formatTime(end)}`;
+}
+
+/** "45 min", "2 h", "1 h 30 min" */
+export function formatDuration(minuteCount: number): string {
+  const hours = Math.floor(minuteCount / MINUTES_PER_HOUR);
+  const minutes = minuteCount % MINUTES_PER_HOUR;
+  return [hours > 0 && `${hours} h`, (minutes > 0 || hours === 0) && `${minutes} min`].filter(Boolean).join(' ');
+}
+
+/** Names an ISO weekday, where 1 is Monday. */
+export function getWeekdayName(isoWeekday: number): string {
+  return moment.weekdays(isoWeekday % DAYS_PER_WEEK);
 }
 
 function formatWithYearIfOther(date: DateInput, now: DateInput, pattern: string): string {

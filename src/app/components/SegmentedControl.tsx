@@ -1,6 +1,6 @@
 import { Pressable, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { MIN_TOUCH_TARGET, radius, shadows, spacing } from '../styles/metrics';
+import { MIN_TOUCH_TARGET, radius, shadows } from '../styles/metrics';
 import { createThemedStyles } from '../styles/theme';
 import { MAX_COMPACT_FONT_SCALE } from '../styles/typography';
 import { Text } from './Text';
@@ -9,11 +9,19 @@ type Props<Value> = {
   options: readonly { value: Value; label: string }[];
   value: Value;
   onChange: (value: Value) => void;
+  /** Sizes each segment to its label instead of sharing the available width equally. */
+  compact?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 
 /** Each segment is a full-height touch target; the slimmer track is drawn behind them. */
-export function SegmentedControl<Value extends string>({ options, value, onChange, style }: Props<Value>) {
+export function SegmentedControl<Value extends string>({
+  options,
+  value,
+  onChange,
+  compact = false,
+  style,
+}: Props<Value>) {
   const styles = useStyles();
   return (
     <View role="tablist" style={[styles.control, style]}>
@@ -26,7 +34,7 @@ export function SegmentedControl<Value extends string>({ options, value, onChang
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            style={({ pressed }) => [styles.segment, pressed && styles.pressed]}
+            style={({ pressed }) => [styles.segment, !compact && styles.equalSegment, pressed && styles.pressed]}
           >
             <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
               <Text
@@ -56,8 +64,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radius.control,
     backgroundColor: colors.track,
   },
-  segment: { flexGrow: 1, flexShrink: 1, minHeight: MIN_TOUCH_TARGET, paddingVertical: 9 },
+  segment: { minHeight: MIN_TOUCH_TARGET, paddingVertical: 9 },
+  equalSegment: { flex: 1 },
   pressed: { opacity: 0.6 },
-  thumb: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.md, borderRadius: 9 },
+  thumb: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 11, borderRadius: 9 },
   selectedThumb: { backgroundColor: colors.raised, boxShadow: shadows.raised },
 }));

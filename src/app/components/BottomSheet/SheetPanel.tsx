@@ -55,7 +55,7 @@ export function SheetPanel({ title, fullHeight, progress, onClose, children }: P
           role="button"
           aria-label="Close"
           onPress={() => onClose()}
-          style={[!fullHeight && styles.fill, { minHeight: insets.top + spacing.xxl }]}
+          style={[styles.dismissArea, !fullHeight && styles.fill, { minHeight: insets.top + spacing.xxl }]}
         />
         <Animated.View
           onLayout={(event) => panelHeight.set(event.nativeEvent.layout.height)}
@@ -81,6 +81,7 @@ export function SheetPanel({ title, fullHeight, progress, onClose, children }: P
 
 const useStyles = createThemedStyles(({ colors }) => ({
   fill: { flex: 1 },
+  dismissArea: { outlineStyle: 'solid', outlineWidth: 0 },
   scrim: { backgroundColor: colors.scrim },
   panel: {
     flexShrink: 1,
