@@ -1,0 +1,23 @@
+from typing import Annotated, Self
+from uuid import UUID
+
+from pydantic import Field, StringConstraints, model_validator
+
+from skillyard.core.schemas import RequestSchema
+
+MAX_TEXT_LENGTH = 4000
+MAX_IMAGE_COUNT = 6
+
+
+class NewThreadItemRequest(RequestSchema):
+    """A message or a group post. The phone chooses `id`, so a retry finds the item that the first attempt stored."""
+
+    id: UUID
+    text: Annotated[str, StringConstraints(strip_whitespace=True, max_length=MAX_TEXT_LENGTH)] = ""
+    image_ids: list[UUID] = Field(default=[], max_length=MAX_IMAGE_COUNT)
+
+    @model_validator(mode="after")
+    def require_content(self) -> Self:
+        if not self.text and not self.image_ids:
+            raise ValueError("text and imageIds must not both be empty")
+        return self
