@@ -1,6 +1,8 @@
 module.exports = (api) => {
   if (api.env('production') && !/^https:\/\/[^/\s]/.test(process.env.API_URL ?? '')) {
-    throw new Error(`A release build needs an https address in the environment variable API_URL, got "${process.env.API_URL ?? ''}"`);
+    throw new Error(
+      `A release build needs an https address in the environment variable API_URL, got "${process.env.API_URL ?? ''}"`,
+    );
   }
 
   return {
