@@ -1,0 +1,5 @@
+import type { MeetingClients } from '../../src/clients/meetingClients';
+
+export function createMeetingStandIns(): MeetingClients {
+  return {};
+}

@@ -1,0 +1,3 @@
+export type ChatServerEvents = Record<never, never>;
+
+export type ChatClientEvents = Record<never, never>;

@@ -1,0 +1,1 @@
+export type FileClients = Record<never, never>;

@@ -1,0 +1,1 @@
+export type ImageClients = Record<never, never>;

@@ -1,0 +1,1 @@
+export type MeetingClients = Record<never, never>;

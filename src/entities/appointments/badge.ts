@@ -1,0 +1,3 @@
+import type { Snapshot } from '../snapshot';
+
+export const countCalendarBadge: (snapshot: Snapshot) => number = () => 0;

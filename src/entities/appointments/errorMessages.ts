@@ -1,0 +1,1 @@
+export const appointmentErrorMessages: Record<string, string> = {};

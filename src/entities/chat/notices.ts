@@ -1,0 +1,4 @@
+import type { Notice } from '../notifications/notice';
+import type { Snapshot } from '../snapshot';
+
+export const listChatNotices: (snapshot: Snapshot) => Notice[] = () => [];

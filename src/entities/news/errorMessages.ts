@@ -1,0 +1,1 @@
+export const newsErrorMessages: Record<string, string> = {};

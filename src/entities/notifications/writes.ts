@@ -1,0 +1,1 @@
+export type NotificationWrite = { kind: 'acknowledgeNotifications'; notificationIds: string[] };

@@ -1,0 +1,5 @@
+import type { FileClients } from '../clients/fileClients';
+
+export function createFileClients(): FileClients {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { ImageClients } from '../clients/imageClients';
+
+export function createImageClients(): ImageClients {
+  return {};
+}

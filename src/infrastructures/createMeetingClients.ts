@@ -1,0 +1,5 @@
+import type { MeetingClients } from '../clients/meetingClients';
+
+export function createMeetingClients(): MeetingClients {
+  return {};
+}

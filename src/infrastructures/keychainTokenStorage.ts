@@ -1,0 +1,19 @@
+import { ACCESSIBLE, getGenericPassword, resetGenericPassword, setGenericPassword } from 'react-native-keychain';
+
+import type { TokenStorage } from '../clients/storage';
+
+const service = 'org.skillyard.app.session';
+
+export const keychainTokenStorage: TokenStorage = {
+  getToken: async () => {
+    const credentials = await getGenericPassword({ service });
+    return credentials ? credentials.password : null;
+  },
+  setToken: async (token) => {
+    // Background fetch reads the token while the phone is locked.
+    await setGenericPassword('session', token, { service, accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY });
+  },
+  removeToken: async () => {
+    await resetGenericPassword({ service });
+  },
+};

@@ -1,0 +1,28 @@
+import { getData } from '../../clients/api';
+import { logError } from '../../entities/logError';
+import { type Credentials, loadCredentials, saveCredentials } from '../../repositories/credentials';
+import { removeOtherUsersData } from '../../repositories/userStores';
+import type { Root } from './root';
+import { openSession } from './session';
+import { endRevokedSession } from './signOut';
+
+async function startSession(root: Root, credentials: Credentials): Promise<void> {
+  const session = await openSession(root.clients, credentials, (revokedSession) => {
+    endRevokedSession(root, revokedSession).catch(logError);
+  });
+  root.authentication.setState({ session, wasRevoked: false });
+}
+
+export async function signIn(root: Root, body: { email: string; password: string }): Promise<void> {
+  const { token, user } = await getData(root.publicApi.POST('/auth/login', { body }));
+  const credentials = { token, account: user, issuedAt: Date.now() };
+  await removeOtherUsersData(root.clients.storage, user.id);
+  await saveCredentials(root.clients, credentials);
+  await startSession(root, credentials);
+}
+
+/** Continues the stored session, if there is one, without using the network. */
+export async function restoreSession(root: Root): Promise<void> {
+  const credentials = await loadCredentials(root.clients);
+  if (credentials) await startSession(root, credentials);
+}

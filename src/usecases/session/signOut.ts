@@ -1,0 +1,29 @@
+import { removeCredentials } from '../../repositories/credentials';
+import { removeUserCache, removeUserData } from '../../repositories/userStores';
+import type { Root } from './root';
+import { closeSession, type Session } from './session';
+
+async function endSession(root: Root, session: Session, wasRevoked: boolean): Promise<void> {
+  const { storage, pushGateway } = root.clients;
+  try {
+    await closeSession(session);
+    await removeCredentials(root.clients);
+    await pushGateway.cancelAllNotices();
+    await (wasRevoked ? removeUserCache : removeUserData)(storage, session.userId);
+  } finally {
+    root.navigation.setState({ currentLink: null });
+    root.authentication.setState({ session: null, wasRevoked });
+  }
+}
+
+/** Removes everything of the user from the phone without waiting for the server. */
+export async function signOut(root: Root, session: Session): Promise<void> {
+  // Without a connection the server's session expires unused, because its only token is removed here.
+  session.api.POST('/auth/logout').catch(() => undefined);
+  await endSession(root, session, false);
+}
+
+/** Handles a 401. The queue and the drafts stay until the next sign-in, which keeps them only for the same user. */
+export async function endRevokedSession(root: Root, session: Session): Promise<void> {
+  if (!session.isClosed) await endSession(root, session, true);
+}

@@ -1,0 +1,5 @@
+import type { FileClients } from '../../src/clients/fileClients';
+
+export function createFileFakes(): FileClients {
+  return {};
+}

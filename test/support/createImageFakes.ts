@@ -1,0 +1,5 @@
+import type { ImageClients } from '../../src/clients/imageClients';
+
+export function createImageFakes(): ImageClients {
+  return {};
+}
