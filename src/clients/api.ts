@@ -8,7 +8,7 @@ export const REQUEST_TIMEOUT_MS = 15_000;
 
 export type Api = Client<paths>;
 
-type Authentication = { getToken(): string; onUnauthorized(): void };
+type Authentication = { token: string; onUnauthorized(): void };
 
 async function fetchWithTimeout(server: ServerTransport, request: Request): Promise<Response> {
   const controller = new AbortController();
@@ -27,7 +27,7 @@ export function createApi(server: ServerTransport, authentication?: Authenticati
   return createClient<paths>({
     baseUrl: server.url,
     fetch: async (request) => {
-      if (authentication) request.headers.set('Authorization', `Bearer ${authentication.getToken()}`);
+      if (authentication) request.headers.set('Authorization', `Bearer ${authentication.token}`);
 
       const response = await fetchWithTimeout(server, request);
       if (response.ok) return response;

@@ -17,6 +17,6 @@ export type ServerTransport = {
   /** The API's base URL, without a trailing slash. */
   url: string;
   fetch(request: Request, options: { signal: AbortSignal }): Promise<Response>;
-  /** Returns a socket that is not connected yet. Each handshake calls `getToken`. */
-  createSocket(getToken: () => string): ServerSocket;
+  /** Returns a socket that is not connected yet. */
+  createSocket(token: string): ServerSocket;
 };

@@ -11,7 +11,7 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   no_connection: 'No connection',
   timeout: 'No connection',
   invalid_credentials: 'Wrong e-mail or password',
-  invalid_reset_code: 'This code is wrong or has expired',
+  invalid_code: 'This code is wrong or has expired',
   ...accountErrorMessages,
   ...appointmentEditorErrorMessages,
   ...appointmentErrorMessages,

@@ -1,7 +1,8 @@
+import type { paths } from '../generated/api';
 import type { Collections, Entity } from './collections';
 
-/** The signed-in user. */
-export type Account = Entity<'accounts'>;
+/** The signed-in user. The `accounts` collection adds the settings to these fields. */
+export type Account = paths['/auth/login']['post']['responses'][200]['content']['application/json']['user'];
 
 /** An entry of the centre's directory. */
 export type Person = Entity<'people'>;

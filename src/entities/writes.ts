@@ -7,13 +7,7 @@ import type { NewsWrite } from './news/writes';
 import type { NotificationWrite } from './notifications/writes';
 
 /** A change that waits in the write queue until the server has it. Every kind is plain JSON and safe to send twice. */
-export type Write =
-  | AppointmentEditorWrite
-  | AppointmentWrite
-  | ChatWrite
-  | GroupWrite
-  | NewsWrite
-  | NotificationWrite;
+export type Write = AppointmentEditorWrite | AppointmentWrite | ChatWrite | GroupWrite | NewsWrite | NotificationWrite;
 
 export type WriteKind = Write['kind'];
 

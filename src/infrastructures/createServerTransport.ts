@@ -10,10 +10,10 @@ export function createServerTransport(
   return {
     url,
     fetch: (request, options) => fetch(request, options),
-    createSocket: (getToken) =>
+    createSocket: (token) =>
       io(url, {
         transports,
-        auth: (sendAuth) => sendAuth({ token: getToken() }),
+        auth: { token },
         autoConnect: false,
         forceNew: true,
         reconnectionDelayMax: 20_000,

@@ -1,5 +1,12 @@
 import { Platform } from 'react-native';
-import { check, openSettings, type Permission, PERMISSIONS, request, type PermissionStatus as NativeStatus } from 'react-native-permissions';
+import {
+  check,
+  openSettings,
+  type Permission,
+  PERMISSIONS,
+  request,
+  type PermissionStatus as NativeStatus,
+} from 'react-native-permissions';
 
 import type { PermissionName, Permissions, PermissionStatus } from '../clients/device';
 

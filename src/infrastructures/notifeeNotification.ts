@@ -6,17 +6,24 @@ import {
   type Notification,
 } from '@notifee/react-native';
 
-import type { Notice, NoticeCategory } from '../entities/notifications/notice';
+import type { Notice, NotificationKind } from '../entities/notifications/notice';
 
-const CHANNELS: Record<NoticeCategory, Omit<AndroidChannel, 'id'>> = {
-  reminders: { name: 'Reminders', importance: AndroidImportance.HIGH },
-  invitations: { name: 'Invitations', importance: AndroidImportance.HIGH },
-  changes: { name: 'Changes and cancellations', importance: AndroidImportance.HIGH },
-  meetings: { name: 'Meetings', importance: AndroidImportance.HIGH },
-  messages: { name: 'Chat messages', importance: AndroidImportance.HIGH },
-  groupPosts: { name: 'Group posts', importance: AndroidImportance.DEFAULT },
-  news: { name: 'News', importance: AndroidImportance.DEFAULT },
-  general: { name: 'Other', importance: AndroidImportance.HIGH },
+const { HIGH, DEFAULT } = AndroidImportance;
+const CHANGES_CHANNEL = { id: 'changes', name: 'Changes and cancellations', importance: HIGH };
+const OTHER_CHANNEL = { id: 'other', name: 'Other', importance: HIGH };
+
+const CHANNELS: Record<NotificationKind, AndroidChannel> = {
+  reminder: { id: 'reminders', name: 'Reminders', importance: HIGH },
+  invitation: { id: 'invitations', name: 'Invitations', importance: HIGH },
+  changed: CHANGES_CHANNEL,
+  cancelled: CHANGES_CHANNEL,
+  removed: CHANGES_CHANNEL,
+  meeting: { id: 'meetings', name: 'Meetings', importance: HIGH },
+  message: { id: 'messages', name: 'Chat messages', importance: HIGH },
+  groupPost: { id: 'groupPosts', name: 'Group posts', importance: DEFAULT },
+  news: { id: 'news', name: 'News', importance: DEFAULT },
+  deletionRequest: OTHER_CHANNEL,
+  test: OTHER_CHANNEL,
 };
 
 const INVITATION_ACTIONS = [
@@ -24,8 +31,7 @@ const INVITATION_ACTIONS = [
   { id: 'decline', title: 'Decline' },
 ];
 
-export const ANDROID_CHANNELS: AndroidChannel[] = Object.entries(CHANNELS).map(([id, channel]) => ({
-  id,
+export const ANDROID_CHANNELS: AndroidChannel[] = [...new Set(Object.values(CHANNELS))].map((channel) => ({
   sound: 'default',
   ...channel,
 }));
@@ -38,13 +44,14 @@ function escapeHtml(text: string): string {
 }
 
 export function toNotification(notice: Notice, platform: 'ios' | 'android'): Notification {
-  const { id, title, body, category } = notice;
+  const { id, title, body } = notice;
+  const channel = CHANNELS[notice.kind];
   const data = { notice: JSON.stringify(notice) };
   const isInvitation = notice.invitationAppointmentId !== undefined;
 
   if (platform === 'ios') {
     const actions = isInvitation ? { categoryId: IOS_INVITATION_CATEGORY.id } : {};
-    return { id, title, body, data, ios: { sound: 'default', threadId: category, ...actions } };
+    return { id, title, body, data, ios: { sound: 'default', threadId: channel.id, ...actions } };
   }
   return {
     id,
@@ -52,12 +59,14 @@ export function toNotification(notice: Notice, platform: 'ios' | 'android'): Not
     body: escapeHtml(body),
     data,
     android: {
-      channelId: category,
+      channelId: channel.id,
       smallIcon: 'ic_notification',
-      importance: CHANNELS[category].importance,
+      importance: channel.importance,
       showTimestamp: true,
       pressAction: { id: 'default' },
-      actions: isInvitation ? INVITATION_ACTIONS.map((action) => ({ title: action.title, pressAction: { id: action.id } })) : [],
+      actions: isInvitation
+        ? INVITATION_ACTIONS.map((action) => ({ title: action.title, pressAction: { id: action.id } }))
+        : [],
       ...(body && { style: { type: AndroidStyle.BIGTEXT, text: escapeHtml(body) } }),
     },
   };

@@ -2,34 +2,31 @@ import type { Clients } from '../clients/clients';
 import type { Account } from '../entities/people';
 import { createStorageNamespace } from './storageNamespace';
 
-export type Credentials = {
-  token: string;
-  /** The account as it was at sign-in, used until the first sync. */
-  account: Account;
-  /** When `token` was issued, in epoch milliseconds. */
-  issuedAt: number;
-};
+/** The response to a sign-in. `user` stands in for the synced account until the first sync. */
+export type Credentials = { token: string; user: Account };
 
 type Storages = Pick<Clients, 'storage' | 'tokenStorage'>;
 
 const PREFIX = 'credentials/';
 
-/** The iOS keychain outlasts a reinstallation, so a token counts only together with the stored account. */
+/** The iOS keychain outlasts a reinstallation, so a token counts only together with the stored user. */
 export async function loadCredentials({ storage, tokenStorage }: Storages): Promise<Credentials | null> {
-  const [token, { current }] = await Promise.all([
+  const [token, { user }] = await Promise.all([
     tokenStorage.getToken(),
-    createStorageNamespace(storage, PREFIX).readAll<Omit<Credentials, 'token'>>(),
+    createStorageNamespace(storage, PREFIX).readAll<Account>(),
   ]);
-  return token && current ? { ...current, token } : null;
+  return token && user ? { token, user } : null;
 }
 
-export async function saveCredentials({ storage, tokenStorage }: Storages, credentials: Credentials): Promise<void> {
-  const { token, ...current } = credentials;
+export async function saveCredentials(
+  { storage, tokenStorage }: Storages,
+  { token, user }: Credentials,
+): Promise<void> {
   await tokenStorage.setToken(token);
-  await createStorageNamespace(storage, PREFIX).write({ current });
+  await createStorageNamespace(storage, PREFIX).write({ user });
 }
 
 export async function removeCredentials({ storage, tokenStorage }: Storages): Promise<void> {
-  await createStorageNamespace(storage, PREFIX).remove(['current']);
+  await createStorageNamespace(storage, PREFIX).remove(['user']);
   await tokenStorage.removeToken();
 }

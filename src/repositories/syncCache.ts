@@ -28,6 +28,8 @@ export type SyncCache = {
     entities: readonly Entity<Name>[],
     isNewer?: (incoming: Entity<Name>, cached: Entity<Name>) => boolean,
   ): Promise<void>;
+  /** Makes the next sync start from empty. */
+  resetCursor(): void;
 };
 
 export async function loadSyncCache(namespace: StorageNamespace): Promise<SyncCache> {
@@ -72,5 +74,6 @@ export async function loadSyncCache(namespace: StorageNamespace): Promise<SyncCa
       });
       return saveUpserts({ [name]: newerEntities });
     },
+    resetCursor: () => store.setState({ cursor: null }),
   };
 }

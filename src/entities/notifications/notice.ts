@@ -1,13 +1,9 @@
-/** Selects the Android channel and the user's switch. */
-export type NoticeCategory =
-  | 'reminders'
-  | 'invitations'
-  | 'changes'
-  | 'meetings'
-  | 'messages'
-  | 'groupPosts'
-  | 'news'
-  | 'general';
+import type { Entity } from '../collections';
+
+export type Notification = Entity<'notifications'>;
+
+/** Selects the user's switch and the Android channel. */
+export type NotificationKind = Notification['kind'];
 
 /** The content of one system notification. */
 export type Notice = {
@@ -15,7 +11,7 @@ export type Notice = {
   id: string;
   /** The user is alerted once for each pair of `id` and `contentKey`. */
   contentKey: string;
-  category: NoticeCategory;
+  kind: NotificationKind;
   title: string;
   body: string;
   /** The deep link path that a tap opens, such as `conversations/<id>`. */

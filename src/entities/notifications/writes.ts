@@ -1,1 +1,6 @@
-export type NotificationWrite = { kind: 'acknowledgeNotifications'; notificationIds: string[] };
+import type { NotificationSettings } from './settings';
+
+export type NotificationWrite =
+  | { kind: 'acknowledgeNotifications'; notificationIds: string[] }
+  | { kind: 'readNotifications'; notificationIds: string[] }
+  | { kind: 'saveNotificationSettings'; settings: NotificationSettings };

@@ -24,7 +24,6 @@ export type Session = UserStores & {
   /** The sending loop of each thread of the write queue that has one, by thread key. */
   activeThreads: Map<string, Promise<void>>;
   isClosed: boolean;
-  getToken(): string;
   /** Resolves when a sync that started after the call has ended. A failure is reported through `connection`. */
   synchronize(): Promise<void>;
 };
@@ -34,18 +33,17 @@ export async function openSession(
   credentials: Credentials,
   onUnauthorized: (session: Session) => void,
 ): Promise<Session> {
-  const getToken = (): string => session.credentials.token;
+  const { token } = credentials;
   const session: Session = {
-    ...(await loadUserStores(clients.storage, credentials.account.id)),
-    userId: credentials.account.id,
+    ...(await loadUserStores(clients.storage, credentials.user.id)),
+    userId: credentials.user.id,
     clients,
     credentials,
-    api: createApi(clients.server, { getToken, onUnauthorized: () => onUnauthorized(session) }),
-    socket: clients.server.createSocket(getToken),
+    api: createApi(clients.server, { token, onUnauthorized: () => onUnauthorized(session) }),
+    socket: clients.server.createSocket(token),
     connection: createStore<{ isOnline: boolean }>(() => ({ isOnline: true })),
     activeThreads: new Map(),
     isClosed: false,
-    getToken,
     synchronize: coalesceCalls(() => synchronizeCache(session)),
   };
   return session;
@@ -62,7 +60,7 @@ export function getSnapshot({ cache, queue, userId, credentials }: Session): Sna
   return {
     collections,
     writes: queue.store.getState().writes,
-    account: collections.accounts.get(userId) ?? credentials.account,
+    account: collections.accounts.get(userId) ?? credentials.user,
     now: Date.now(),
   };
 }

@@ -14,9 +14,8 @@ async function startSession(root: Root, credentials: Credentials): Promise<void>
 }
 
 export async function signIn(root: Root, body: { email: string; password: string }): Promise<void> {
-  const { token, user } = await getData(root.publicApi.POST('/auth/login', { body }));
-  const credentials = { token, account: user, issuedAt: Date.now() };
-  await removeOtherUsersData(root.clients.storage, user.id);
+  const credentials = await getData(root.publicApi.POST('/auth/login', { body }));
+  await removeOtherUsersData(root.clients.storage, credentials.user.id);
   await saveCredentials(root.clients, credentials);
   await startSession(root, credentials);
 }

@@ -1,7 +1,6 @@
 import { getData } from '../../clients/api';
 import { ApiError, hasStatus } from '../../entities/apiError';
 import { logError } from '../../entities/logError';
-import { refreshTokenIfDue } from '../session/refreshToken';
 import type { Session } from '../session/session';
 
 async function pullPages({ api, cache }: Session, cursor: string | null): Promise<void> {
@@ -32,7 +31,6 @@ export async function synchronizeCache(session: Session): Promise<void> {
   try {
     await pullChanges(session);
     await session.queue.removeWrites(sentWrites.map(({ writeId }) => writeId));
-    await refreshTokenIfDue(session);
     session.connection.setState({ isOnline: true });
   } catch (error) {
     if (!(error instanceof ApiError)) logError(error);

@@ -1,0 +1,7 @@
+import { useStore } from 'zustand';
+
+import { useSession } from '../contexts/SessionContext';
+
+export function useIsOnline(): boolean {
+  return useStore(useSession().connection, ({ isOnline }) => isOnline);
+}
