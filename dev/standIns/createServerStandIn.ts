@@ -7,15 +7,15 @@ import type { DeviceStore } from './device';
 /** Returns the real transport behind a network that fails every request and socket while `device` is offline. */
 export function createServerStandIn(apiUrl: string, device: DeviceStore): ServerTransport {
   class InterruptibleTransport extends WebSocketTransport {
-    override doOpen(): void {
+    override doOpen(): this {
       if (!device.getState().isOnline) {
         // The engine adds its listeners after it has opened the transport.
         void Promise.resolve().then(() => this.onError('device is offline', null));
-        return;
+        return this;
       }
-      super.doOpen();
       const unsubscribe = device.subscribe(({ isOnline }) => isOnline || this.close());
       this.once('close', unsubscribe);
+      return super.doOpen();
     }
   }
 

@@ -21,7 +21,7 @@ export async function loadPersistedRecord<Values extends object>(
     store,
     setValue: (key, value) => {
       const values = { ...store.getState(), [key]: value };
-      if (value === undefined) delete values[key];
+      if (value === undefined) Reflect.deleteProperty(values, key);
       store.setState(values, true);
       return (value === undefined ? namespace.remove([key]) : namespace.write({ [key]: value })).catch(logError);
     },

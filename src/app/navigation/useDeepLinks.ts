@@ -2,6 +2,7 @@ import {
   getPathFromState,
   getStateFromPath,
   type NavigationContainerRefWithCurrent,
+  type PathConfigMap,
   StackActions,
 } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
@@ -18,7 +19,7 @@ import type { StackParams } from './types';
 
 type ContainerRef = NavigationContainerRefWithCurrent<StackParams>;
 
-const LINK_CONFIG = {
+const LINK_CONFIG: { screens: PathConfigMap<StackParams> } = {
   screens: {
     Home: { screens: { Calendar: 'calendar', News: 'news', Groups: 'groups', Chats: 'chats', Profile: 'profile' } },
     ...accountLinkPaths,
@@ -30,8 +31,9 @@ const LINK_CONFIG = {
   },
 };
 
-function getCurrentLink(containerRef: ContainerRef): string {
-  return getPathFromState(containerRef.getRootState(), LINK_CONFIG).replace(/^\/|\?.*/g, '');
+function getCurrentLink(containerRef: ContainerRef): string | null {
+  const state = containerRef.getRootState();
+  return state ? getPathFromState(state, LINK_CONFIG).replace(/^\/|\?.*/g, '') : null;
 }
 
 /** Opens the screen on top of the current one, so that nothing typed is lost. Ignores an unknown `link`. */

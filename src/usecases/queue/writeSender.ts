@@ -9,7 +9,7 @@ import type { Session } from '../session/session';
 export type WriteSender<Content extends Write = Write> = (
   session: Session,
   write: QueuedWrite<Content>,
-) => Promise<Upserts | void>;
+) => Promise<Upserts | undefined> | Promise<void>;
 
 export type WriteSenders<Content extends Write> = {
   [Kind in Content['kind']]: WriteSender<Extract<Content, { kind: Kind }>>;

@@ -1,5 +1,5 @@
-import { type ComponentRef, useRef } from 'react';
-import { StyleSheet, type TextInput, View } from 'react-native';
+import { useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { toApiFailure } from '../../../entities/apiError';
 import { NEW_PASSWORD_HINT, setPasswordSchema } from '../../../entities/authenticationSchemas';
@@ -11,6 +11,7 @@ import { FieldError } from '../../components/FieldError';
 import { Screen } from '../../components/Screen';
 import { SignedOutForm } from '../../components/SignedOutForm';
 import { TextField } from '../../components/TextField';
+import type { TextInputHandle } from '../../components/TextInput';
 import { useToast } from '../../components/Toast';
 import { useRoot } from '../../contexts/RootContext';
 import { useForm } from '../../hooks/useForm';
@@ -21,7 +22,7 @@ export function SetPasswordScreen({ navigation, route }: SignedOutScreenProps<'S
   const { email } = route.params;
   const root = useRoot();
   const showToast = useToast();
-  const passwordRef = useRef<ComponentRef<typeof TextInput>>(null);
+  const passwordRef = useRef<TextInputHandle>(null);
   const form = useForm({
     initialValues: { code: '', password: '' },
     schema: setPasswordSchema,

@@ -1,5 +1,5 @@
-import { type ComponentRef, useRef } from 'react';
-import { StyleSheet, type TextInput, useWindowDimensions, View } from 'react-native';
+import { useRef } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { hasStatus } from '../../../entities/apiError';
@@ -15,6 +15,7 @@ import { NoticeBanner } from '../../components/NoticeBanner';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
+import type { TextInputHandle } from '../../components/TextInput';
 import { useRoot } from '../../contexts/RootContext';
 import { useForm } from '../../hooks/useForm';
 import type { SignedOutScreenProps } from '../../navigation/types';
@@ -26,7 +27,7 @@ export function SignInScreen({ navigation }: SignedOutScreenProps<'SignIn'>) {
   const root = useRoot();
   const wasRevoked = useStore(root.authentication, (state) => state.wasRevoked);
   const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
-  const passwordRef = useRef<ComponentRef<typeof TextInput>>(null);
+  const passwordRef = useRef<TextInputHandle>(null);
   const form = useForm({
     initialValues: { email: '', password: '' },
     schema: signInSchema,
