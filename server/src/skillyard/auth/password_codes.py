@@ -25,7 +25,9 @@ Enter this code in the Skillyard app to choose a new password:
 
 {code}
 
-It works once, for {lifetime_minutes} minutes. If you did not ask for it, ignore this mail. Your password stays the same.
+It works once, for {lifetime_minutes} minutes.
+
+If you did not ask for it, ignore this mail. Your password stays the same.
 """
 
 

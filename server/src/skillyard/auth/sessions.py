@@ -39,13 +39,12 @@ def start_session(transaction: Transaction, *, user_id: UUID) -> str:
         UserSession(id=session_id, user_id=user_id, created_at=transaction.now, expires_at=expires_at)
     )
     claims = {"sub": str(user_id), "sid": str(session_id), "aud": TOKEN_AUDIENCE}
-    return jwt.encode(claims, transaction.runtime.settings.secret_key.get_secret_value(), TOKEN_ALGORITHM)
+    return jwt.encode(claims, _load_token_key(transaction.runtime), TOKEN_ALGORITHM)
 
 
 async def find_viewer_by_token(runtime: Runtime, *, token: str) -> Viewer | None:
-    secret_key = runtime.settings.secret_key.get_secret_value()
     try:
-        claims = jwt.decode(token, secret_key, [TOKEN_ALGORITHM], audience=TOKEN_AUDIENCE)
+        claims = jwt.decode(token, _load_token_key(runtime), [TOKEN_ALGORITHM], audience=TOKEN_AUDIENCE)
     except jwt.InvalidTokenError:
         return None
     return await find_viewer(runtime, session_id=UUID(claims["sid"]))
@@ -70,6 +69,10 @@ async def revoke_session(transaction: Transaction, *, session_id: UUID) -> None:
 
 async def revoke_user_sessions(transaction: Transaction, *, user_id: UUID, kept_session_id: UUID | None = None) -> None:
     await _revoke_sessions(transaction, (UserSession.user_id == user_id) & (UserSession.id != kept_session_id))
+
+
+def _load_token_key(runtime: Runtime) -> jwt.Key:
+    return jwt.Key.load(runtime.settings.secret_key.get_secret_value(), TOKEN_ALGORITHM)
 
 
 async def _extend_session(runtime: Runtime, *, session_id: UUID) -> None:

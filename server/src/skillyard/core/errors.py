@@ -56,3 +56,8 @@ class TooManyRequestsError(ApplicationError):
 class UnavailableError(ApplicationError):
     status = HTTPStatus.SERVICE_UNAVAILABLE
     code = "unavailable"
+
+
+class InternalError(ApplicationError):
+    status = HTTPStatus.INTERNAL_SERVER_ERROR
+    code = "internal_error"

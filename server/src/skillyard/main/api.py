@@ -43,8 +43,7 @@ def create_api(*, lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
         title="Skillyard",
         version=version("skillyard"),
         lifespan=lifespan,
-        docs_url=None,  # Both documentation pages load their scripts from a CDN.
-        redoc_url=None,
+        docs=None,  # The documentation page loads its scripts from a CDN.
         generate_unique_id_function=lambda route: route.name,
         responses={
             "4XX": {"model": ErrorSchema, "description": "The request is refused."},

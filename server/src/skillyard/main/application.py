@@ -14,6 +14,8 @@ from skillyard.core.database import Database
 from skillyard.core.runtime import Gateways, Runtime
 from skillyard.core.settings import Settings
 from skillyard.main.api import create_api
+from skillyard.main.body_limit import BodyLimitMiddleware
+from skillyard.main.request_log import RequestLogMiddleware
 from skillyard.main.scheduler import run_scheduler
 from skillyard.meetings import socket_events as meeting_socket_events
 from skillyard.realtime import create_socket_server
@@ -43,6 +45,8 @@ def create_app(settings: Settings, gateways: Gateways) -> Application:
     api.state.runtime = runtime
     api.state.user_manager = UserManager(UserDatabase(runtime))
     api.add_middleware(GZipMiddleware, minimum_size=1000, compresslevel=1)
+    api.add_middleware(BodyLimitMiddleware)
+    api.add_middleware(RequestLogMiddleware)
 
     auth_socket_events.register_socket_events(runtime)
     chat_socket_events.register_socket_events(runtime)

@@ -1,0 +1,5 @@
+from dev.seed.centre import Centre
+
+
+async def seed_news(centre: Centre) -> None:
+    pass
