@@ -1,8 +1,8 @@
-import type { createStandIns } from '../standIns/createStandIns';
+import type { StandInControls } from '../standIns/createStandIns';
 
 /** What the phone page exposes to the control panel and to Playwright. */
 export type PhoneHandle = {
-  controls: ReturnType<typeof createStandIns>['controls'];
+  controls: StandInControls;
   setFontScale(value: number): void;
 };
 

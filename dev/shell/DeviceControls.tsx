@@ -1,9 +1,9 @@
 import { useStore } from 'zustand';
 
-import type { PhoneHandle } from '../phone/phoneHandle';
+import type { DeviceStore } from '../standIns/device';
 import { Switch } from './Switch';
 
-type Props = { device: PhoneHandle['controls']['device'] };
+type Props = { device: DeviceStore };
 
 const permissionLabels = [
   ['notifications', 'Notifications'],

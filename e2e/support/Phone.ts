@@ -1,9 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
-import type { PhoneHandle } from '../../dev/phone/phoneHandle';
+import type { DeviceState } from '../../dev/standIns/device';
 import type { TestUser } from './users';
-
-type Permissions = ReturnType<PhoneHandle['controls']['device']['getState']>['permissions'];
 
 export type LaunchOptions = {
   /** The path of the `skillyard://` link that launches the app, for example `groups/<id>`. */
@@ -38,7 +36,7 @@ export class Phone {
     await this.page.evaluate(() => window.phone.controls.device.setState({ isOnline: true }));
   }
 
-  async setPermissions(permissions: Partial<Permissions>): Promise<void> {
+  async setPermissions(permissions: Partial<DeviceState['permissions']>): Promise<void> {
     await this.page.evaluate((changes) => {
       window.phone.controls.device.setState((device) => ({ permissions: { ...device.permissions, ...changes } }));
     }, permissions);
@@ -51,6 +49,10 @@ export class Phone {
   /** Opens `skillyard://<link>` in the running app. */
   async openLink(link: string): Promise<void> {
     await this.page.evaluate((url) => window.phone.controls.openLink(url), `skillyard://${link}`);
+  }
+
+  async readClipboard(): Promise<string> {
+    return this.page.evaluate(() => navigator.clipboard.readText());
   }
 
   /** Returns every notification that has alerted since the launch, oldest first. */

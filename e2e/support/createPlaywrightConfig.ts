@@ -45,6 +45,7 @@ export function createPlaywrightConfig(database: 'empty' | 'seeded', overrides: 
       baseURL: previewUrl,
       viewport: regularViewport,
       hasTouch: true,
+      permissions: ['clipboard-read', 'clipboard-write', 'camera', 'microphone'],
       locale: 'en-GB',
       timezoneId: timeZone,
       actionTimeout: 15_000,
