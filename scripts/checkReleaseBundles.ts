@@ -7,9 +7,11 @@ import path from 'node:path';
 import accounts from '../dev/accounts.json';
 import { outputDirectory, projectDirectory } from './support/settings';
 
+type SourceMap = { sections: { map: { sources: string[] } }[] };
+
 const bundleDirectory = path.join(outputDirectory, 'bundles');
 const releaseApiUrl = 'https://skillyard.example';
-const releaseSourcePattern = /^(src\/|node_modules\/|index\.js$|app\.json$|__prelude__$|require-)/;
+const releaseSourcePattern = /^(src\/|node_modules\/|index\.js$|app\.json$|__prelude__$)/;
 const hermescPath = path.join(
   projectDirectory,
   'node_modules/hermes-compiler/hermesc',
@@ -32,8 +34,9 @@ function runBundler(platform: string, apiUrl: string) {
 }
 
 function checkContents(bundlePath: string): void {
-  const { sources } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')) as { sources: string[] };
-  const foreignSources = sources
+  const { sections } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')) as SourceMap;
+  const foreignSources = sections
+    .flatMap(({ map }) => map.sources)
     .map((source) => path.relative(projectDirectory, source))
     .filter((source) => !releaseSourcePattern.test(source));
   assert.deepEqual(foreignSources, [], `${bundlePath} contains files from outside src: ${foreignSources.join(', ')}`);
