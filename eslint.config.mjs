@@ -44,6 +44,7 @@ const nativeIoPackages = [
   '@react-native-clipboard/clipboard',
   '@react-native-community/netinfo',
   'react-native-background-fetch',
+  'react-native-blob-util',
   'react-native-bootsplash',
   'react-native-compressor',
   'react-native-image-picker',

@@ -19,6 +19,11 @@
   <uses-feature android:name="android.hardware.camera.autofocus" android:required="false" />
   <uses-feature android:name="android.hardware.microphone" android:required="false" />
 
+  <!-- react-native-blob-util declares these, but the app uses only its private directories. -->
+  <uses-permission android:name="android.permission.READ_EXTERNAL_STORAGE" tools:node="remove" />
+  <uses-permission android:name="android.permission.WRITE_EXTERNAL_STORAGE" tools:node="remove" />
+  <uses-permission android:name="android.permission.DOWNLOAD_WITHOUT_NOTIFICATION" tools:node="remove" />
+
   <!-- The React Native Gradle plugin sets usesCleartextTraffic to false in release builds. -->
   <application
     android:name=".MainApplication"
