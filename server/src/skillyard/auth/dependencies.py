@@ -54,5 +54,10 @@ async def get_current_user(viewer: CurrentViewer) -> User:
     return viewer.user
 
 
+async def get_client_address(request: Request) -> str:
+    return request.client.host if request.client else ""
+
+
+ClientAddress = Annotated[str, Depends(get_client_address)]
 CurrentUser = Annotated[User, Depends(get_current_user)]
 CurrentUserManager = Annotated[UserManager, Depends(get_user_manager)]

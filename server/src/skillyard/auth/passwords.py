@@ -5,7 +5,7 @@ from passlib.hash import bcrypt_sha256
 
 
 async def hash_password(password: str) -> str:
-    return await asyncio.to_thread(bcrypt_sha256.hash, password)
+    return str(await asyncio.to_thread(bcrypt_sha256.hash, password))
 
 
 async def verify_password(password: str, *, hashed_password: str) -> bool:

@@ -1,10 +1,9 @@
 from http import HTTPStatus
-from typing import Annotated
 
-from fastapi import APIRouter, Depends, Request
+from fastapi import APIRouter
 from sqlalchemy import select
 
-from skillyard.auth.dependencies import CurrentUserManager, CurrentViewer
+from skillyard.auth.dependencies import ClientAddress, CurrentUserManager, CurrentViewer
 from skillyard.auth.password_codes import redeem_password_code, send_reset_code
 from skillyard.auth.passwords import hash_password
 from skillyard.auth.schemas import LoginRequest, LoginResponse, ResetConfirmationRequest, ResetRequest, UserSchema
@@ -16,13 +15,6 @@ from skillyard.core.transaction import begin_write
 from skillyard.models.users import User
 
 router = APIRouter(prefix="/auth", tags=["auth"])
-
-
-async def get_client_address(request: Request) -> str:
-    return request.client.host if request.client else ""
-
-
-ClientAddress = Annotated[str, Depends(get_client_address)]
 
 
 @router.post("/login")

@@ -52,6 +52,7 @@ async def find_viewer_by_token(runtime: Runtime, *, token: str) -> Viewer | None
 
 async def find_viewer(runtime: Runtime, *, session_id: UUID) -> Viewer | None:
     """Return None when the session has ended or its user is deactivated. Using a session extends it."""
+    runtime.rate_limiter.register_request(session_id=session_id, now=runtime.gateways.clock())
     async with begin_read(runtime) as transaction:
         parameters = {"session_id": session_id, "now": transaction.now}
         row = (await transaction.session.execute(SELECT_SESSION_USER, parameters)).one_or_none()

@@ -4,9 +4,10 @@ from collections.abc import Iterable
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import delete, select, text
+from sqlalchemy import delete, exists, select, text
 
 from skillyard.change_log.transaction import SyncedTransaction
+from skillyard.core.errors import ConflictError
 from skillyard.core.transaction import Transaction
 from skillyard.models.change_log import Change, ScopeMember
 
@@ -31,6 +32,14 @@ REMOVE_MEMBERS = text("""
 class Membership(NamedTuple):
     scope_id: UUID
     user_id: UUID
+
+
+async def require_unused_scope_id(transaction: SyncedTransaction, *, scope_id: UUID) -> None:
+    """Check an id from a client before it names a new scope. Joining an existing scope would reveal its entities."""
+    is_reserved = scope_id in (EVERYONE_SCOPE_ID, EDITORS_SCOPE_ID, ADMINISTRATORS_SCOPE_ID)
+    is_used = exists().where(ScopeMember.scope_id == scope_id) | exists().where(Change.scope_id == scope_id)
+    if is_reserved or await transaction.session.scalar(select(is_used)):
+        raise ConflictError(f"id {scope_id} is already in use", code="id_taken")
 
 
 async def add_scope_members(transaction: SyncedTransaction, *, memberships: Iterable[Membership]) -> None:

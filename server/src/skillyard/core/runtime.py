@@ -1,5 +1,5 @@
 from collections.abc import Awaitable, Callable
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from datetime import timedelta
 from typing import Annotated, Protocol
 
@@ -8,6 +8,7 @@ from fastapi import Depends, Request
 
 from skillyard.core.clock import Clock
 from skillyard.core.database import Database
+from skillyard.core.rate_limiter import RateLimiter
 from skillyard.core.settings import Settings
 
 
@@ -31,6 +32,7 @@ class Runtime:
     gateways: Gateways
     database: Database
     socket_server: socketio.AsyncServer
+    rate_limiter: RateLimiter = field(default_factory=RateLimiter)
 
 
 @dataclass(frozen=True)
