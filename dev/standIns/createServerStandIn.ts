@@ -1,4 +1,5 @@
-import { WebSocket as WebSocketTransport } from 'socket.io-client';
+// A browser build maps this class to the browser's WebSocket, so the stand-in runs in the preview and in Jest.
+import { NodeWebSocket as WebSocketTransport } from 'engine.io-client';
 
 import type { ServerTransport } from '../../src/clients/serverTransport';
 import { createServerTransport } from '../../src/infrastructures/createServerTransport';
