@@ -2,15 +2,16 @@ from http import HTTPStatus
 
 
 class ApplicationError(Exception):
-    """A refusal. `code` is stable, and the app turns it into the user's words; `message` is for developers."""
+    """A refusal. The app turns the stable `code` and `details` into the user's words; `message` is for developers."""
 
     status: HTTPStatus
     code: str
 
-    def __init__(self, message: str, *, code: str | None = None) -> None:
+    def __init__(self, message: str, *, code: str | None = None, details: dict[str, int | str] | None = None) -> None:
         super().__init__(message)
         self.message = message
         self.code = code or self.code
+        self.details = details
 
 
 class NotAuthenticatedError(ApplicationError):

@@ -36,6 +36,7 @@ class SyncedSchema(Schema):
     scope_id: UUID
 
 
-class ErrorSchema(Schema):
+class ErrorSchema(BaseModel):
     code: str
     message: str
+    details: dict[str, int | str] | None = None

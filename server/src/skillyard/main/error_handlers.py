@@ -10,12 +10,14 @@ from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
 from skillyard.core.errors import ApplicationError, InvalidInputError, UnavailableError
+from skillyard.core.schemas import ErrorSchema
 
 logger = structlog.get_logger()
 
 
 def build_error_response(error: ApplicationError) -> JSONResponse:
-    return JSONResponse({"code": error.code, "message": error.message}, error.status)
+    body = ErrorSchema(code=error.code, message=error.message, details=error.details)
+    return JSONResponse(body.model_dump(exclude_none=True), error.status)
 
 
 def add_error_handlers(api: FastAPI) -> None:
