@@ -1,1 +1,3 @@
-export type ChatWrite = never;
+import type { ReadMarkerWrite } from '../threads/readMarkers';
+
+export type ChatWrite = ReadMarkerWrite;
