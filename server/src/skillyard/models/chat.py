@@ -8,10 +8,13 @@ from skillyard.models.base import Base, OwningUserId, PrimaryKey, SyncVersion
 
 
 class Conversation(Base):
+    """A group chat has a `title`. A 1:1 conversation has `pair_ids` instead, until one of the two users is erased."""
+
     __tablename__ = "conversations"
 
     id: Mapped[PrimaryKey]
     title: Mapped[str | None]
+    pair_ids: Mapped[list[UUID] | None] = mapped_column(unique=True)  # Sorted.
     created_at: Mapped[datetime]
 
 

@@ -4,9 +4,9 @@ from uuid import UUID
 from pydantic import Field, StringConstraints, model_validator
 
 from skillyard.core.schemas import RequestSchema
+from skillyard.images.schemas import ImageIds
 
 MAX_TEXT_LENGTH = 4000
-MAX_IMAGE_COUNT = 6
 
 
 class NewThreadItemRequest(RequestSchema):
@@ -14,7 +14,7 @@ class NewThreadItemRequest(RequestSchema):
 
     id: UUID
     text: Annotated[str, StringConstraints(strip_whitespace=True, max_length=MAX_TEXT_LENGTH)] = ""
-    image_ids: list[UUID] = Field(default=[], max_length=MAX_IMAGE_COUNT)
+    image_ids: ImageIds = Field(default_factory=list)
 
     @model_validator(mode="after")
     def require_content(self) -> Self:
