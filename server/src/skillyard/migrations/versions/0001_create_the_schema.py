@@ -49,8 +49,10 @@ def upgrade() -> None:
         "conversations",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("title", sa.Text(), nullable=True),
+        sa.Column("pair_ids", postgresql.ARRAY(sa.Uuid()), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_conversations")),
+        sa.UniqueConstraint("pair_ids", name=op.f("uq_conversations_pair_ids")),
     )
     op.create_table(
         "credential_attempts",
