@@ -13,7 +13,7 @@ class InvitationSchema(Schema):
 
 class SeriesSchema(Schema):
     interval_weeks: int
-    weekdays: list[int]
+    weekdays: list[int]  # ISO: 1 is Monday.
     until: date
 
 
@@ -52,10 +52,42 @@ class AppointmentSchema(SyncedSchema):
     revision: int
     updated_at: datetime
     invitations: list[InvitationSchema]
-    history: list[HistoryEntrySchema]
+    history: list[HistoryEntrySchema]  # Oldest first.
+
+    @property
+    def cancelled(self) -> bool:
+        return self.status == AppointmentStatus.CANCELLED
+
+    @property
+    def invitee_ids(self) -> set[UUID]:
+        return {invitation.user_id for invitation in self.invitations}
+
+    @property
+    def personal_invitee_ids(self) -> set[UUID]:
+        return {invitation.user_id for invitation in self.invitations if invitation.personal}
+
+    @property
+    def attendee_ids(self) -> set[UUID]:
+        """The invitees and the organizer."""
+        return self.invitee_ids | {self.organizer_id} if self.organizer_id else self.invitee_ids
 
 
 class ReminderPreferenceSchema(SyncedSchema):
     """The viewer's own offset for the appointment `id`."""
 
     reminder_minutes: int
+
+
+class BusyTimeSchema(Schema):
+    start: datetime
+    end: datetime
+
+
+class BusyUserSchema(Schema):
+    user_id: UUID
+    busy_times: list[BusyTimeSchema]  # The earliest few of `busy_time_count`.
+    busy_time_count: int
+
+
+class AppointmentChangedEvent(Schema):
+    appointment_id: UUID
