@@ -1,6 +1,4 @@
-from uuid import UUID, uuid4
-
-from sqlalchemy import exists, select
+from uuid import uuid4
 
 from skillyard.access import require_active_users, require_employee
 from skillyard.appointments.changes import AppointmentChange
@@ -15,11 +13,9 @@ from skillyard.appointments.recurrence import Period, list_periods
 from skillyard.appointments.requests import CreateAppointmentRequest, SeriesRequest
 from skillyard.appointments.schemas import AppointmentSchema, SeriesSchema
 from skillyard.appointments.storage import save_changes
-from skillyard.change_log.scopes import ADMINISTRATORS_SCOPE_ID, EDITORS_SCOPE_ID
+from skillyard.change_log.scopes import require_unused_scope_id
 from skillyard.change_log.transaction import SyncedTransaction
-from skillyard.core.errors import ConflictError
 from skillyard.models.appointments import AppointmentStatus
-from skillyard.models.change_log import ScopeMember
 from skillyard.models.users import User
 
 
@@ -28,8 +24,11 @@ async def create_appointment(
 ) -> AppointmentSchema:
     """Create the appointment, or every occurrence of its series, and return the first."""
     require_employee(organizer)
-    if request.id and (existing := await _find_earlier_attempt(transaction, request.id, organizer)):
-        return existing
+    if request.id:
+        existing = await find_appointment(transaction, appointment_id=request.id)
+        if existing and existing.organizer_id == organizer.id:
+            return existing
+        await require_unused_scope_id(transaction, scope_id=request.id)
 
     time_zone = transaction.runtime.settings.time_zone
     periods = list_periods(Period(request.start, request.end), series=request.series, time_zone=time_zone)
@@ -46,19 +45,6 @@ async def create_appointment(
     return occurrences[0]
 
 
-async def _find_earlier_attempt(
-    transaction: SyncedTransaction, appointment_id: UUID, organizer: User
-) -> AppointmentSchema | None:
-    """The id also names the appointment's scope, so taking over any other scope's id would grant access to it."""
-    is_used = await transaction.session.scalar(select(exists().where(ScopeMember.scope_id == appointment_id)))
-    if not is_used and appointment_id not in (EDITORS_SCOPE_ID, ADMINISTRATORS_SCOPE_ID):
-        return None
-    existing = await find_appointment(transaction, appointment_id=appointment_id)
-    if existing is None or existing.organizer_id != organizer.id:
-        raise ConflictError(f"id {appointment_id} is already in use", code="id_in_use")
-    return existing
-
-
 async def _build_appointment(
     transaction: SyncedTransaction, *, request: CreateAppointmentRequest, organizer: User
 ) -> AppointmentSchema:
@@ -69,7 +55,7 @@ async def _build_appointment(
 
     appointment_id = request.id or uuid4()
     return AppointmentSchema(
-        **request.model_dump(exclude={"id", "invitee_ids", "series"}),
+        **request.model_dump(exclude={"id", "invitee_ids", "series"}, by_alias=False),
         id=appointment_id,
         scope_id=appointment_id,
         organizer_id=organizer.id,

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import ColumnElement, func, literal_column, select
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.orm import QueryableAttribute
 from sqlalchemy.types import JSON
@@ -17,7 +17,7 @@ def _select_child_rows(
     model: type[Invitation | HistoryEntry], *, order_by: QueryableAttribute[UUID | int]
 ) -> ColumnElement[object]:
     """Aggregate an appointment's rows of `model` into a JSON array."""
-    rows = func.json_agg(aggregate_order_by(model.__table__.table_valued(), order_by))
+    rows = func.json_agg(aggregate_order_by(literal_column(model.__tablename__), order_by))
     array = func.coalesce(rows, func.json_build_array(), type_=JSON)
     return select(array).where(model.appointment_id == Appointment.id).scalar_subquery()
 

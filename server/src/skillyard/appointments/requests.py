@@ -52,7 +52,7 @@ class CreateAppointmentRequest(RequestSchema):
     online: bool = False
     description: LongText | None = None
     reminder_minutes: ReminderMinutes = DEFAULT_REMINDER_MINUTES
-    invitee_ids: UserIds = []
+    invitee_ids: UserIds = Field(default_factory=list)
     group_id: UUID | None = None
     series: SeriesRequest | None = None
 
@@ -69,7 +69,7 @@ class UpdateAppointmentRequest(RequestSchema):
     reminder_minutes: ReminderMinutes | None = None
     invitee_ids: UserIds | None = None
     group_id: UUID | None = None
-    revision: int | None = None  # Of the copy that was edited.
+    revision: int | None = Field(default=None, ge=0)  # Of the copy that was edited.
     scope: SeriesScope = SeriesScope.SINGLE
 
 

@@ -4,7 +4,7 @@ from datetime import datetime, timedelta
 from functools import cache, lru_cache
 from typing import NamedTuple
 
-from icalendar import Alarm, Calendar, Event, Timezone, vDuration, vText
+from icalendar import Alarm, Calendar, Component, Event, Timezone, vDuration, vText
 
 from skillyard.appointments.formatting import format_place
 
@@ -51,7 +51,7 @@ def serialize_feed(events: Sequence[FeedEvent]) -> bytes:
 
 @lru_cache(maxsize=CACHED_EVENT_COUNT)
 def serialize_event(event: FeedEvent) -> bytes:
-    return build_event(event).to_ical()
+    return _serialize_component(build_event(event))
 
 
 def build_event(event: FeedEvent) -> Event:
@@ -102,10 +102,15 @@ def _serialize_header() -> bytes:
     calendar.add("NAME", CALENDAR_NAME)
     calendar.add("X-WR-CALNAME", CALENDAR_NAME)
     calendar.add("REFRESH-INTERVAL", vDuration(REFRESH_INTERVAL), parameters={"VALUE": "DURATION"})
-    calendar.add("X-PUBLISHED-TTL", vDuration(REFRESH_INTERVAL).to_ical().decode())
-    return calendar.to_ical().removesuffix(CALENDAR_FOOTER)
+    calendar.add("X-PUBLISHED-TTL", vDuration(REFRESH_INTERVAL))
+    return _serialize_component(calendar).removesuffix(CALENDAR_FOOTER)
 
 
 @cache
 def _serialize_utc_time_zone() -> bytes:
-    return Timezone.from_tzid("UTC").to_ical()
+    return _serialize_component(Timezone.from_tzid("UTC"))
+
+
+def _serialize_component(component: Component) -> bytes:
+    content: bytes = component.to_ical()
+    return content
