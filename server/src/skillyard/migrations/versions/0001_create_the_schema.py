@@ -65,14 +65,6 @@ def upgrade() -> None:
     op.create_index(op.f("ix_credential_attempts_account_hash"), "credential_attempts", ["account_hash"], unique=False)
     op.create_index(op.f("ix_credential_attempts_address_hash"), "credential_attempts", ["address_hash"], unique=False)
     op.create_table(
-        "series",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("interval_weeks", sa.Integer(), nullable=False),
-        sa.Column("weekdays", postgresql.ARRAY(sa.SmallInteger()), nullable=False),
-        sa.Column("until", sa.Date(), nullable=False),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_series")),
-    )
-    op.create_table(
         "sync_checkpoints",
         sa.Column("version", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("nonce", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
@@ -332,6 +324,7 @@ def upgrade() -> None:
         sa.Column("organizer_id", sa.Uuid(), nullable=True),
         sa.Column("group_id", sa.Uuid(), nullable=True),
         sa.Column("series_id", sa.Uuid(), nullable=True),
+        sa.Column("series", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True),
         sa.Column("reminder_minutes", sa.Integer(), nullable=False),
         sa.Column(
             "status",
@@ -349,13 +342,18 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(
             ["organizer_id"], ["users.id"], name=op.f("fk_appointments_organizer_id"), ondelete="SET NULL"
         ),
-        sa.ForeignKeyConstraint(["series_id"], ["series.id"], name=op.f("fk_appointments_series_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_appointments")),
     )
     op.create_index(op.f("ix_appointments_group_id"), "appointments", ["group_id"], unique=False)
     op.create_index(op.f("ix_appointments_organizer_id"), "appointments", ["organizer_id"], unique=False)
+    op.create_index(
+        "ix_appointments_period",
+        "appointments",
+        [sa.literal_column('tstzrange(start, "end")')],
+        unique=False,
+        postgresql_using="gist",
+    )
     op.create_index(op.f("ix_appointments_series_id"), "appointments", ["series_id"], unique=False)
-    op.create_index(op.f("ix_appointments_start"), "appointments", ["start"], unique=False)
     op.create_table(
         "devices",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -422,6 +420,29 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_session_sockets_session_id"), "session_sockets", ["session_id"], unique=False)
     op.create_table(
+        "appointment_history",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("appointment_id", sa.Uuid(), nullable=False),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.Column("changed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("before", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("after", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["actor_id"], ["users.id"], name=op.f("fk_appointment_history_actor_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["appointment_id"],
+            ["appointments.id"],
+            name=op.f("fk_appointment_history_appointment_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_appointment_history")),
+    )
+    op.create_index(op.f("ix_appointment_history_actor_id"), "appointment_history", ["actor_id"], unique=False)
+    op.create_index(
+        op.f("ix_appointment_history_appointment_id"), "appointment_history", ["appointment_id"], unique=False
+    )
+    op.create_table(
         "invitations",
         sa.Column("appointment_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -438,3 +459,35 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("appointment_id", "user_id", name=op.f("pk_invitations")),
     )
     op.create_index(op.f("ix_invitations_user_id"), "invitations", ["user_id"], unique=False)
+    op.create_table(
+        "pending_reminders",
+        sa.Column("appointment_id", sa.Uuid(), nullable=False),
+        sa.Column("reminder_minutes", sa.Integer(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("claimed_until", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["appointment_id"],
+            ["appointments.id"],
+            name=op.f("fk_pending_reminders_appointment_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("appointment_id", "reminder_minutes", name=op.f("pk_pending_reminders")),
+    )
+    op.create_index(op.f("ix_pending_reminders_due_at"), "pending_reminders", ["due_at"], unique=False)
+    op.create_table(
+        "reminder_preferences",
+        sa.Column("appointment_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("reminder_minutes", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["appointment_id"],
+            ["appointments.id"],
+            name=op.f("fk_reminder_preferences_appointment_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_reminder_preferences_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("appointment_id", "user_id", name=op.f("pk_reminder_preferences")),
+    )
+    op.create_index(op.f("ix_reminder_preferences_user_id"), "reminder_preferences", ["user_id"], unique=False)
