@@ -36,6 +36,15 @@ async def database_url(worker_id):
 
 
 @pytest.fixture
+async def empty_database_url(worker_id):
+    url = get_database_url(suffix=f"_empty_{worker_id}")
+    await drop_database(url)
+    await create_database_if_missing(url)
+    yield url
+    await drop_database(url)
+
+
+@pytest.fixture
 def settings(database_url, tmp_path):
     """Override this fixture in a test module to change a setting."""
     return Settings(

@@ -6,6 +6,9 @@ class PhoneCache:
 
     def __init__(self, client):
         self.client = client
+        self.clear()
+
+    def clear(self):
         self.cursor = ""
         self.collections = {collection.value: {} for collection in Collection}
 
@@ -19,7 +22,11 @@ class PhoneCache:
 
     async def apply_next_page(self):
         """Return whether more pages follow."""
-        page = (await self.client.get("/sync", params={"since": self.cursor})).raise_for_status().json()
+        response = await self.client.get("/sync", params={"since": self.cursor})
+        if response.status_code == 410:
+            self.clear()
+            return True
+        page = response.raise_for_status().json()
         for name, entities in self.collections.items():
             self.collections[name] = {
                 key: entity for key, entity in entities.items() if entity["scopeId"] not in page["resetScopeIds"]

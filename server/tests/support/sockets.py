@@ -9,8 +9,8 @@ EVENT_TIMEOUT_SECONDS = 10
 class RecordingSocket:
     """A Socket.IO client that queues every event it receives."""
 
-    def __init__(self):
-        self.client = socketio.AsyncClient(reconnection=False)
+    def __init__(self, **client_options):
+        self.client = socketio.AsyncClient(reconnection=False, **client_options)
         self.queues = defaultdict(asyncio.Queue)
         self.client.on("*", lambda event, payload=None: self.queues[event].put_nowait(payload))
         self.client.on("disconnect", lambda reason: self.queues["disconnect"].put_nowait(reason))
