@@ -70,6 +70,12 @@ export function formatTime(date: DateInput): string {
   return moment(date).format('HH:mm');
 }
 
+/** "09:05" for 545 */
+export function formatMinuteOfDay(minuteOfDay: number): string {
+  const parts = [Math.floor(minuteOfDay / MINUTES_PER_HOUR), minuteOfDay % MINUTES_PER_HOUR];
+  return parts.map((part) => String(part).padStart(2, '0')).join(':');
+}
+
 /** "10:00 – 11:30" */
 export function formatTimeRange(start: DateInput, end: DateInput): string {
   return `${formatTime(start)} – ${formatTime(end)}`;
@@ -129,4 +135,16 @@ export function formatTimestamp(date: DateInput, now: DateInput): string {
 export function formatDayAndTime(date: DateInput, now: DateInput): string {
   const day = getNearDayName(date, now)?.toLowerCase() ?? `on ${formatRelativeDay(date, now)}`;
   return `${day} at ${formatTime(date)}`;
+}
+
+/** The separate words of a date, for calendar headers and cells. */
+export function getDateParts(day: DayKey) {
+  const date = moment(day);
+  return {
+    year: date.year(),
+    monthName: date.format('MMMM'),
+    shortMonthName: date.format('MMM'),
+    dayOfMonth: date.date(),
+    shortWeekdayName: date.format('ddd'),
+  };
 }

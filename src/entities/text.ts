@@ -31,3 +31,14 @@ export function getInitials(name: string, letterCount: 1 | 2): string {
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${count} ${count === 1 ? singular : plural}`;
 }
+
+/** "Monday, Wednesday and Friday" */
+export function formatList(items: readonly string[]): string {
+  return items.length < 2 ? items.join('') : `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`;
+}
+
+/** "M. Okafor" for "Michael Okafor" */
+export function abbreviateName(name: string): string {
+  const [firstName = '', ...otherNames] = splitWords(name);
+  return otherNames.length === 0 ? firstName : `${getInitials(firstName, 1)}. ${otherNames.join(' ')}`;
+}

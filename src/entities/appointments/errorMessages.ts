@@ -1,1 +1,3 @@
-export const appointmentErrorMessages: Record<string, string> = {};
+export const appointmentErrorMessages: Record<string, string> = {
+  appointment_cancelled: 'This appointment has been cancelled',
+};

@@ -1,5 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { getMonthStart, getWeekStart, toDayKey } from '../../../entities/dates';
+import { isEmployee } from '../../../entities/people';
+import { ConnectedOfflineBanner } from '../../components/ConnectedOfflineBanner';
+import { FloatingButton } from '../../components/FloatingButton';
 import { Screen } from '../../components/Screen';
+import { useCalendarEntries } from '../../hooks/useAppointments';
+import { useHasSynced } from '../../hooks/useCache';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useNow } from '../../hooks/useNow';
+import { usePreference } from '../../hooks/usePreference';
+import { CalendarHeader } from './CalendarHeader';
+import { FailedWrites } from './FailedWrites';
+import { MonthView } from './MonthView';
+import { TodayButton } from './TodayButton';
+import { useDaySelection } from './useDaySelection';
+import { WeekView } from './WeekView';
 
 export function CalendarScreen() {
-  return <Screen>{null}</Screen>;
+  const navigation = useNavigation();
+  const canCreate = isEmployee(useCurrentUser().role);
+  const entries = useCalendarEntries();
+  const isLoading = !useHasSynced();
+  const nowMs = useNow().getTime();
+  const selection = useDaySelection(toDayKey(nowMs));
+  const [view, setView] = usePreference('calendarView');
+
+  const { today, selectedDay, selectDay } = selection;
+  const isTodayShown = view === 'month' ? selectedDay === today : getWeekStart(selectedDay) === getWeekStart(today);
+  const openAppointment = useCallback(
+    (appointmentId: string) => navigation.navigate('AppointmentDetail', { appointmentId }),
+    [navigation],
+  );
+  const viewProps = { entries, selection, nowMs, isLoading, onOpenAppointment: openAppointment };
+
+  return (
+    <Screen hasTabBar>
+      <CalendarHeader
+        month={getMonthStart(selectedDay)}
+        view={view}
+        onSelectMonth={selection.selectMonth}
+        onChangeView={setView}
+      />
+      <ConnectedOfflineBanner />
+      <FailedWrites />
+      <View style={styles.content}>
+        {view === 'month' ? (
+          <MonthView {...viewProps} />
+        ) : (
+          <WeekView
+            {...viewProps}
+            onOpenDay={(day) => {
+              selectDay(day);
+              setView('month');
+            }}
+            onCreate={
+              canCreate
+                ? (start) => navigation.navigate('AppointmentEditor', { start: start.toISOString() })
+                : undefined
+            }
+          />
+        )}
+        {!isTodayShown && <TodayButton onPress={() => selectDay(today)} />}
+        {canCreate && (
+          <FloatingButton
+            label="New appointment"
+            onPress={() => navigation.navigate('AppointmentEditor', { day: selectedDay })}
+          />
+        )}
+      </View>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+});

@@ -1,0 +1,33 @@
+import LocationIcon from '@material-symbols/svg-400/rounded/location_on.svg';
+import NotesIcon from '@material-symbols/svg-400/rounded/notes.svg';
+import PersonIcon from '@material-symbols/svg-400/rounded/person.svg';
+import ScheduleIcon from '@material-symbols/svg-400/rounded/schedule.svg';
+import OnlineIcon from '@material-symbols/svg-400/rounded/videocam.svg';
+import { View } from 'react-native';
+
+import { isOpen } from '../../../entities/appointments/appointment';
+import { isAttended, type CalendarEntry } from '../../../entities/appointments/calendarEntries';
+import { formatDatedPeriod, formatPlace, formatSeries } from '../../../entities/appointments/formatting';
+import { usePersonName } from '../../hooks/usePerson';
+import { FieldRow } from './FieldRow';
+import { ReminderField } from './ReminderField';
+
+type Props = { entry: CalendarEntry; nowMs: number };
+
+export function Fields({ entry, nowMs }: Props) {
+  const organizerName = usePersonName(entry.organizerId);
+  const place = formatPlace(entry);
+  return (
+    <View>
+      <FieldRow icon={ScheduleIcon} note={entry.series ? formatSeries(entry.series, nowMs) : undefined}>
+        {formatDatedPeriod(entry, nowMs)}
+      </FieldRow>
+      {!!place && <FieldRow icon={entry.location ? LocationIcon : OnlineIcon}>{place}</FieldRow>}
+      <ReminderField entry={entry} isEditable={isOpen(entry, nowMs) && isAttended(entry)} />
+      <FieldRow icon={PersonIcon} note="Organiser">
+        {organizerName}
+      </FieldRow>
+      {!!entry.description && <FieldRow icon={NotesIcon}>{entry.description}</FieldRow>}
+    </View>
+  );
+}

@@ -1,0 +1,47 @@
+import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { layOutWeek } from '../../../../entities/appointments/weekLayout';
+import { addDays, DAYS_PER_WEEK, getWeekStart, type DayKey } from '../../../../entities/dates';
+import { Divider } from '../../../components/Divider';
+import { SwipeArea } from '../SwipeArea';
+import type { CalendarViewProps } from '../viewProps';
+import { EmptyWeekNotice } from './EmptyWeekNotice';
+import { WeekGrid } from './WeekGrid';
+import { WeekHeader } from './WeekHeader';
+import { WeekSkeleton } from './WeekSkeleton';
+
+type Props = CalendarViewProps & {
+  onOpenDay: (day: DayKey) => void;
+  /** Makes the free slots pressable. */
+  onCreate: ((start: Date) => void) | undefined;
+};
+
+export function WeekView({ entries, selection, nowMs, isLoading, onOpenAppointment, onOpenDay, onCreate }: Props) {
+  const weekStart = getWeekStart(selection.selectedDay);
+  const layout = useMemo(() => layOutWeek(entries, weekStart), [entries, weekStart]);
+  const isEmpty = layout.days.every(({ blocks, fullDayEntries }) => blocks.length + fullDayEntries.length === 0);
+
+  return (
+    <SwipeArea onSwipe={(step) => selection.selectWeek(addDays(weekStart, step * DAYS_PER_WEEK))} style={styles.week}>
+      <WeekHeader
+        days={layout.days}
+        today={selection.today}
+        nowMs={nowMs}
+        onOpenDay={onOpenDay}
+        onOpenAppointment={onOpenAppointment}
+      />
+      <Divider />
+      {isLoading ? (
+        <WeekSkeleton />
+      ) : (
+        <WeekGrid layout={layout} nowMs={nowMs} onOpenAppointment={onOpenAppointment} onCreate={onCreate} />
+      )}
+      {isEmpty && !isLoading && <EmptyWeekNotice canCreate={onCreate !== undefined} />}
+    </SwipeArea>
+  );
+}
+
+const styles = StyleSheet.create({
+  week: { flex: 1 },
+});
