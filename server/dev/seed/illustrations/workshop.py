@@ -49,7 +49,7 @@ def draw_circuit() -> Canvas:
         for y in range(0, 300, 20):
             canvas.draw_circle(x + 10, y + 10, 1, "#1F3A4D22")
     canvas.draw_line([(216, 90), (120, 90), (120, 230), (360, 230), (360, 90), (284, 90)], INK, 5)
-    canvas.draw_line([(216, 90), (272, 64)], CORAL, 6)
+    canvas.draw_line([(216, 90), (284, 90)], CORAL, 6)
     for x in (216, 284):
         canvas.draw_circle(x, 90, 8, INK)
     canvas.draw_box(111, 118, 18, 10, SLATE, 3)
