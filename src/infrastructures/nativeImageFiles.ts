@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 
 import type { ImageFiles } from '../clients/imageClients';
@@ -8,6 +9,11 @@ const { fs } = BlobUtil;
 /** iOS moves the app's directories on an update, so absolute paths are never stored. */
 function getStorageDirectory(): string {
   return `${fs.dirs.DocumentDir}/attachments`;
+}
+
+async function createStorageDirectory(): Promise<void> {
+  await fs.mkdir(getStorageDirectory());
+  if (Platform.OS === 'ios') await BlobUtil.ios.excludeFromBackupKey(getStorageDirectory());
 }
 
 function toPath(uri: string): string {
@@ -25,7 +31,7 @@ export const nativeImageFiles: ImageFiles = {
   },
   getByteCount: async (uri) => Number((await fs.stat(toPath(uri))).size),
   storeFile: async (imageId, uri) => {
-    if (!(await fs.exists(getStorageDirectory()))) await fs.mkdir(getStorageDirectory());
+    if (!(await fs.exists(getStorageDirectory()))) await createStorageDirectory();
     await fs.mv(toPath(uri), `${getStorageDirectory()}/${imageId}`);
   },
   getStoredUri: async (imageId) => {

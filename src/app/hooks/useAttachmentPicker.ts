@@ -51,7 +51,8 @@ export function useAttachmentPicker<Item extends Attachment = LocalImage>(option
   const attachmentIds = attachments.map(({ id }) => id).join();
   useEffect(() => {
     // A failure shows on the thumbnail.
-    if (isOnline) void Promise.allSettled(latestOptions.current.attachments.map((item) => uploadAttachment(session, item)));
+    if (isOnline)
+      void Promise.allSettled(latestOptions.current.attachments.map((item) => uploadAttachment(session, item)));
   }, [session, isOnline, attachmentIds]);
 
   async function pick(source: ImageSource): Promise<void> {

@@ -13,7 +13,11 @@ function getErrorCode(error: unknown): ImageErrorCode {
   return error instanceof ImageError ? error.code : 'picker_failed';
 }
 
-async function pickFiles({ images, permissions }: Clients, source: ImageSource, maxCount: number): Promise<ImageFile[]> {
+async function pickFiles(
+  { images, permissions }: Clients,
+  source: ImageSource,
+  maxCount: number,
+): Promise<ImageFile[]> {
   if (source === 'library') return images.picker.pickFromLibrary(maxCount);
   if ((await permissions.request('camera')) !== 'granted') throw new ImageError('camera_blocked');
   return images.picker.takePhoto();

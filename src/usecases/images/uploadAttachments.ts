@@ -7,7 +7,9 @@ import { transferImage } from './transferImage';
 const UPLOAD_VALIDITY_MS = 24 * 60 * 60 * 1000;
 
 function listRunningCompletions({ uploads }: Session): Promise<void>[] {
-  return Object.values(uploads.getState()).flatMap((upload) => (upload?.status === 'running' ? [upload.completion] : []));
+  return Object.values(uploads.getState()).flatMap((upload) =>
+    upload?.status === 'running' ? [upload.completion] : [],
+  );
 }
 
 function startUpload(session: Session, image: LocalImage): Promise<void> {

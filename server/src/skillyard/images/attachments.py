@@ -1,68 +1,85 @@
-"""A holder is the item that shows an image: a post, a message or, for a profile photo, a user."""
+"""A holder is the entity that shows an image: a post, a group post, a message or, for a profile photo, a person."""
 
-from collections.abc import Collection
+from collections.abc import Iterable, Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, exists, insert, select
+from sqlalchemy import ColumnElement, delete, exists, select
+from sqlalchemy.dialects.postgresql import insert
 
 from skillyard.change_log.transaction import SyncedTransaction
 from skillyard.core.errors import InvalidInputError
 from skillyard.core.queries import match_any_id
 from skillyard.images.deletion import delete_unattached_images
+from skillyard.models.change_log import Collection
 from skillyard.models.images import Image, ImageAttachment
 
 
 async def attach_images(
-    transaction: SyncedTransaction, *, image_ids: Collection[UUID], holder_id: UUID, scope_id: UUID, actor_id: UUID
+    transaction: SyncedTransaction,
+    *,
+    image_ids: Sequence[UUID],
+    collection: Collection = Collection.PEOPLE,
+    holder_id: UUID,
+    scope_id: UUID,
+    actor_id: UUID,
 ) -> None:
-    """Let the members of `scope_id` read the images of a new holder. Each must be an upload of `actor_id`."""
+    """Let the members of `scope_id` read `image_ids`. Each is an upload of `actor_id` or already the holder's."""
     if not image_ids:
         return
-    await _require_images(transaction, image_ids=image_ids, condition=Image.owner_id == actor_id)
-    await _insert_attachments(transaction, image_ids=image_ids, holder_id=holder_id, scope_id=scope_id)
+    is_held = exists().where(ImageAttachment.image_id == Image.id, _match_holders(collection, [holder_id]))
+    attachable_ids = await transaction.session.scalars(
+        select(Image.id).where(match_any_id(Image.id, image_ids), (Image.owner_id == actor_id) | is_held)
+    )
+    if refused_ids := set(image_ids) - set(attachable_ids):
+        raise InvalidInputError(f"image {min(refused_ids)} is unknown or another user's upload", code="unknown_image")
+
+    holder = {"collection": collection, "holder_id": holder_id, "scope_id": scope_id}
+    statement = insert(ImageAttachment).values([{"image_id": image_id, **holder} for image_id in set(image_ids)])
+    await transaction.session.execute(
+        statement.on_conflict_do_update(constraint="pk_image_attachments", set_={"scope_id": scope_id})
+    )
 
 
 async def replace_images(
-    transaction: SyncedTransaction, *, image_ids: Collection[UUID], holder_id: UUID, scope_id: UUID, actor_id: UUID
+    transaction: SyncedTransaction,
+    *,
+    image_ids: Sequence[UUID],
+    collection: Collection = Collection.PEOPLE,
+    holder_id: UUID,
+    scope_id: UUID,
+    actor_id: UUID,
 ) -> None:
-    """Make `image_ids` the holder's only images, readable in `scope_id`, and delete those that it no longer holds.
+    """Like `attach_images`, and detach the holder's other images."""
+    await attach_images(
+        transaction,
+        image_ids=image_ids,
+        collection=collection,
+        holder_id=holder_id,
+        scope_id=scope_id,
+        actor_id=actor_id,
+    )
+    await _delete_attachments(
+        transaction, _match_holders(collection, [holder_id]) & ImageAttachment.image_id.not_in(image_ids)
+    )
 
-    An image that the holder already has may belong to another user.
-    """
-    is_held = exists().where(ImageAttachment.image_id == Image.id, ImageAttachment.holder_id == holder_id)
-    await _require_images(transaction, image_ids=image_ids, condition=(Image.owner_id == actor_id) | is_held)
-    previous_ids = await _delete_attachments(transaction, ImageAttachment.holder_id == holder_id)
-    await _insert_attachments(transaction, image_ids=image_ids, holder_id=holder_id, scope_id=scope_id)
-    await delete_unattached_images(transaction, match_any_id(Image.id, previous_ids))
 
-
-async def detach_images(transaction: SyncedTransaction, *, holder_ids: Collection[UUID]) -> None:
+async def detach_images(
+    transaction: SyncedTransaction, *, collection: Collection = Collection.PEOPLE, holder_ids: Iterable[UUID]
+) -> None:
     """Detach the holders' images and delete those that nothing else holds."""
-    if image_ids := await _delete_attachments(transaction, match_any_id(ImageAttachment.holder_id, holder_ids)):
-        await delete_unattached_images(transaction, match_any_id(Image.id, image_ids))
+    await _delete_attachments(transaction, _match_holders(collection, holder_ids))
 
 
 async def detach_scope_images(transaction: SyncedTransaction, *, scope_id: UUID) -> None:
     """Like `detach_images`, for every holder in a group or conversation."""
-    if image_ids := await _delete_attachments(transaction, ImageAttachment.scope_id == scope_id):
-        await delete_unattached_images(transaction, match_any_id(Image.id, image_ids))
+    await _delete_attachments(transaction, ImageAttachment.scope_id == scope_id)
 
 
-async def _require_images(
-    transaction: SyncedTransaction, *, image_ids: Collection[UUID], condition: ColumnElement[bool]
-) -> None:
-    found_ids = await transaction.session.scalars(select(Image.id).where(match_any_id(Image.id, image_ids), condition))
-    if missing_ids := set(image_ids) - set(found_ids):
-        raise InvalidInputError(f"image {min(missing_ids)} is unknown or another user's upload", code="unknown_image")
+def _match_holders(collection: Collection, holder_ids: Iterable[UUID]) -> ColumnElement[bool]:
+    return (ImageAttachment.collection == collection) & match_any_id(ImageAttachment.holder_id, holder_ids)
 
 
-async def _insert_attachments(
-    transaction: SyncedTransaction, *, image_ids: Collection[UUID], holder_id: UUID, scope_id: UUID
-) -> None:
-    if rows := [{"image_id": image_id, "holder_id": holder_id, "scope_id": scope_id} for image_id in set(image_ids)]:
-        await transaction.session.execute(insert(ImageAttachment), rows)
-
-
-async def _delete_attachments(transaction: SyncedTransaction, condition: ColumnElement[bool]) -> list[UUID]:
+async def _delete_attachments(transaction: SyncedTransaction, condition: ColumnElement[bool]) -> None:
     statement = delete(ImageAttachment).where(condition).returning(ImageAttachment.image_id)
-    return list(await transaction.session.scalars(statement))
+    if image_ids := list(await transaction.session.scalars(statement)):
+        await delete_unattached_images(transaction, match_any_id(Image.id, image_ids))

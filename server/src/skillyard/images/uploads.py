@@ -37,4 +37,5 @@ async def store_image(transaction: Transaction, *, image_id: UUID, owner_id: UUI
     existing = await transaction.session.get(Image, image_id)
     if existing is None or existing.owner_id != owner_id:
         raise ConflictError(f"id {image_id} belongs to another image")
+    existing.created_at = transaction.now  # Restarts the time that the uploader has to attach it.
     return existing

@@ -5,6 +5,7 @@ from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
 from skillyard.models.base import AuthorUserId, Base, PrimaryKey
+from skillyard.models.change_log import Collection
 
 
 class Image(Base):
@@ -25,5 +26,7 @@ class ImageAttachment(Base):
     __tablename__ = "image_attachments"
 
     image_id: Mapped[UUID] = mapped_column(ForeignKey("images.id", ondelete="CASCADE"), primary_key=True)
+    # Clients choose holder ids, so an id is unique only within its collection.
+    collection: Mapped[Collection] = mapped_column(primary_key=True)
     holder_id: Mapped[UUID] = mapped_column(primary_key=True, index=True)
-    scope_id: Mapped[UUID]
+    scope_id: Mapped[UUID] = mapped_column(index=True)

@@ -30,5 +30,9 @@ export function UploadError({ attachments }: { attachments: readonly Attachment[
   const failedUpload = useStore(useSession().uploads, (uploads) =>
     attachments.map(({ id }) => uploads[id]).find((upload) => upload?.status === 'failed'),
   );
-  return <FieldError message={isOnline && failedUpload ? `Upload failed. ${getErrorMessage(failedUpload.error)}` : undefined} />;
+  return (
+    <FieldError
+      message={isOnline && failedUpload ? `Upload failed. ${getErrorMessage(failedUpload.error)}` : undefined}
+    />
+  );
 }
