@@ -401,14 +401,37 @@ def upgrade() -> None:
     op.create_table(
         "image_attachments",
         sa.Column("image_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "collection",
+            sa.Enum(
+                "accounts",
+                "appointments",
+                "conversations",
+                "deletionRequests",
+                "groupPosts",
+                "groups",
+                "meetings",
+                "messages",
+                "notifications",
+                "people",
+                "posts",
+                "readMarkers",
+                "reminderPreferences",
+                name="collection",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
         sa.Column("holder_id", sa.Uuid(), nullable=False),
         sa.Column("scope_id", sa.Uuid(), nullable=False),
         sa.ForeignKeyConstraint(
             ["image_id"], ["images.id"], name=op.f("fk_image_attachments_image_id"), ondelete="CASCADE"
         ),
-        sa.PrimaryKeyConstraint("image_id", "holder_id", name=op.f("pk_image_attachments")),
+        sa.PrimaryKeyConstraint("image_id", "collection", "holder_id", name=op.f("pk_image_attachments")),
     )
     op.create_index(op.f("ix_image_attachments_holder_id"), "image_attachments", ["holder_id"], unique=False)
+    op.create_index(op.f("ix_image_attachments_scope_id"), "image_attachments", ["scope_id"], unique=False)
     op.create_table(
         "session_sockets",
         sa.Column("socket_id", sa.Text(), nullable=False),
