@@ -36,3 +36,7 @@ class User(Base):
     def is_employee(self) -> bool:
         """Editors and administrators are employees too."""
         return self.role != Role.PARTICIPANT
+
+    @property
+    def has_password(self) -> bool:
+        return self.hashed_password != ""

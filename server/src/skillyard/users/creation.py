@@ -14,6 +14,7 @@ from skillyard.change_log.scopes import (
 )
 from skillyard.change_log.transaction import SyncedTransaction
 from skillyard.core.errors import ConflictError
+from skillyard.core.transaction import Transaction
 from skillyard.models.change_log import Collection
 from skillyard.models.users import Role, User
 
@@ -29,17 +30,19 @@ class NewUser:
 
 
 async def create_users(transaction: SyncedTransaction, *, new_users: Sequence[NewUser]) -> list[User]:
-    emails = [new_user.email for new_user in new_users]
-    if existing_email := await transaction.session.scalar(select(User.email).where(User.email.in_(emails))):
-        raise ConflictError(f"email {existing_email} belongs to another user", code="email_taken")
-
+    await require_unused_emails(transaction, emails=[new_user.email for new_user in new_users])
     users = [User(id=uuid4(), created_at=transaction.now, **vars(new_user)) for new_user in new_users]
     transaction.session.add_all(users)
     await transaction.session.flush()
-    await add_scope_members(transaction, memberships=[item for user in users for item in _list_memberships(user)])
+    await add_scope_members(transaction, memberships=[item for user in users for item in list_memberships(user)])
     for user in users:
         record_user_change(transaction, user=user)
     return users
+
+
+async def require_unused_emails(transaction: Transaction, *, emails: Sequence[str]) -> None:
+    if existing_email := await transaction.session.scalar(select(User.email).where(User.email.in_(emails))):
+        raise ConflictError(f"email {existing_email} belongs to another user", code="email_taken")
 
 
 def record_user_change(transaction: SyncedTransaction, *, user: User) -> None:
@@ -47,6 +50,7 @@ def record_user_change(transaction: SyncedTransaction, *, user: User) -> None:
     record_change(transaction, collection=Collection.PEOPLE, scope_id=EVERYONE_SCOPE_ID, entity_id=user.id)
 
 
-def _list_memberships(user: User) -> list[Membership]:
+def list_memberships(user: User) -> list[Membership]:
+    """Return the memberships that follow from the account and its role."""
     scope_ids = [user.id, EVERYONE_SCOPE_ID, ROLE_SCOPE_IDS.get(user.role)]
     return [Membership(scope_id, user.id) for scope_id in scope_ids if scope_id is not None]

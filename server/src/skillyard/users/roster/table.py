@@ -1,0 +1,79 @@
+"""Turns the bytes of a CSV file into the cells below its header row."""
+
+import csv
+import io
+from collections.abc import Iterator
+from dataclasses import dataclass
+from itertools import islice
+
+from charset_normalizer import from_bytes
+
+from skillyard.core.errors import InvalidInputError, TooLargeError
+from skillyard.users.roster.columns import Column, ColumnIndexes, parse_header
+from skillyard.users.schemas import normalize_line
+
+MAX_ROW_COUNT = 5000
+MAX_LINE_COUNT = 100_000  # Blank rows included.
+MAX_HEADER_ROW_NUMBER = 50
+DELIMITERS = ",;\t|"
+WINDOWS_ENCODING = "cp1252"
+ENCODINGS = ["utf_8", "utf_16", WINDOWS_ENCODING]
+INVISIBLE_CHARACTERS = dict.fromkeys(map(ord, "\u00ad\u200b\u200e\u200f\u2060\ufeff"))
+
+
+@dataclass(frozen=True)
+class TableRow:
+    number: int
+    values: dict[Column, str]
+    has_extra_cells: bool
+
+
+@dataclass(frozen=True)
+class Table:
+    rows: list[TableRow]
+    is_unicode: bool
+
+
+def read_table(content: bytes) -> Table:
+    # A threshold of 1 stops the library from refusing short files in which it finds many accents.
+    decoded = from_bytes(content, cp_isolation=ENCODINGS, threshold=1, preemptive_behaviour=False).best()
+    if decoded is None or "\0" in str(decoded):
+        raise InvalidInputError("file is not text in UTF-8, UTF-16 or Windows-1252", code="roster_not_text")
+    lines = list(islice(io.StringIO(str(decoded), newline=""), MAX_LINE_COUNT + 1))
+    if len(lines) > MAX_LINE_COUNT:
+        raise TooLargeError(f"file has more than {MAX_LINE_COUNT} lines", code="roster_too_many_rows")
+
+    rows = list(islice(_read_rows(lines), MAX_ROW_COUNT + 1))
+    if not rows:
+        raise InvalidInputError("file has no rows below its header", code="roster_empty")
+    if len(rows) > MAX_ROW_COUNT:
+        raise TooLargeError(f"file has more than {MAX_ROW_COUNT} rows", code="roster_too_many_rows")
+    return Table(rows, is_unicode=decoded.encoding != WINDOWS_ENCODING)
+
+
+def _read_rows(lines: list[str]) -> Iterator[TableRow]:
+    delimiter, header_number, header, indexes = _find_header(lines)
+    for number, cells in islice(_read_records(lines, delimiter=delimiter), header_number, None):
+        if any(cells) and cells != header:
+            values = {column: cells[index] for column, index in indexes.items() if index < len(cells)}
+            yield TableRow(number, values, has_extra_cells=any(cells[len(header) :]))
+
+
+def _find_header(lines: list[str]) -> tuple[str, int, list[str], ColumnIndexes]:
+    """Return the delimiter, and the row number, cells and columns of the header."""
+    for delimiter in DELIMITERS:
+        for number, cells in _read_records(lines[:MAX_HEADER_ROW_NUMBER], delimiter=delimiter):
+            if indexes := parse_header(cells, row_number=number):
+                return delimiter, number, cells, indexes
+    raise InvalidInputError(
+        f'none of rows 1 to {MAX_HEADER_ROW_NUMBER} has the headings "name" and "e-mail"', code="roster_header_missing"
+    )
+
+
+def _read_records(lines: list[str], *, delimiter: str) -> Iterator[tuple[int, list[str]]]:
+    number = 0
+    try:
+        for number, cells in enumerate(csv.reader(lines, delimiter=delimiter, skipinitialspace=True), start=1):
+            yield number, [normalize_line(cell.translate(INVISIBLE_CHARACTERS)) for cell in cells]
+    except csv.Error as error:
+        raise InvalidInputError(f"row {number + 1}: {error}", code="roster_malformed") from error
