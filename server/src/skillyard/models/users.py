@@ -3,6 +3,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column
 
 from skillyard.models.base import Base, PrimaryKey
@@ -37,6 +38,6 @@ class User(Base):
         """Editors and administrators are employees too."""
         return self.role != Role.PARTICIPANT
 
-    @property
+    @hybrid_property
     def has_password(self) -> bool:
         return self.hashed_password != ""

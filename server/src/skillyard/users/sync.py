@@ -1,4 +1,5 @@
 from collections.abc import Sequence
+from functools import partial
 from uuid import UUID
 
 from sqlalchemy import select
@@ -8,6 +9,8 @@ from skillyard.auth.sessions import Viewer
 from skillyard.change_log.scopes import EVERYONE_SCOPE_ID
 from skillyard.core.queries import match_any_id
 from skillyard.core.transaction import Transaction
+from skillyard.images.files import ImageVariant
+from skillyard.images.signed_urls import build_image_url
 from skillyard.models.users import User
 from skillyard.notifications.settings import get_notification_settings
 from skillyard.users.schemas import AccountSchema, PersonSchema
@@ -15,13 +18,21 @@ from skillyard.users.schemas import AccountSchema, PersonSchema
 
 async def load_people(transaction: Transaction, *, ids: Sequence[UUID], viewer: Viewer) -> list[PersonSchema]:
     rows = await transaction.session.execute(
-        select(User.id, User.display_name, User.role, User.is_active).where(match_any_id(User.id, ids))
+        select(User.id, User.display_name, User.role, User.is_active, User.photo_id).where(match_any_id(User.id, ids))
+    )
+    build_photo_url = partial(
+        build_image_url, transaction.runtime.settings, session_id=viewer.session_id, variant=ImageVariant.THUMBNAIL
     )
     return [
         PersonSchema(
-            id=user_id, scope_id=EVERYONE_SCOPE_ID, display_name=name, role=role, active=is_active, photo_url=None
+            id=user_id,
+            scope_id=EVERYONE_SCOPE_ID,
+            display_name=display_name,
+            role=role,
+            active=is_active,
+            photo_url=build_photo_url(image_id=photo_id) if photo_id else None,
         )
-        for user_id, name, role, is_active in rows
+        for user_id, display_name, role, is_active, photo_id in rows
     ]
 
 

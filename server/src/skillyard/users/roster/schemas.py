@@ -16,6 +16,7 @@ class RowProblem(StrEnum):
     INVALID_GROUP = "invalidGroup"
     AMBIGUOUS_GROUP = "ambiguousGroup"
     AMBIGUOUS_LETTERS = "ambiguousLetters"
+    LOST_LETTERS = "lostLetters"
     EXTRA_CELLS = "extraCells"
     DEACTIVATED_USER = "deactivatedUser"
 
@@ -33,7 +34,7 @@ class RosterRowSchema(Schema):
     email: str
     role: Role
     group_name: str | None
-    outcome: RowOutcome = RowOutcome.UNCHANGED
+    outcome: RowOutcome = RowOutcome.SKIPPED
     problem: RowProblem | None = None
 
 

@@ -53,7 +53,7 @@ def read_table(content: bytes) -> Table:
 
 def _read_rows(lines: list[str]) -> Iterator[TableRow]:
     delimiter, header_number, header, indexes = _find_header(lines)
-    for number, cells in islice(_read_records(lines, delimiter=delimiter), header_number, None):
+    for number, cells in islice(_read_records(lines, delimiter=delimiter, strict=True), header_number, None):
         if any(cells) and cells != header:
             values = {column: cells[index] for column, index in indexes.items() if index < len(cells)}
             yield TableRow(number, values, has_extra_cells=any(cells[len(header) :]))
@@ -62,7 +62,7 @@ def _read_rows(lines: list[str]) -> Iterator[TableRow]:
 def _find_header(lines: list[str]) -> tuple[str, int, list[str], ColumnIndexes]:
     """Return the delimiter, and the row number, cells and columns of the header."""
     for delimiter in DELIMITERS:
-        for number, cells in _read_records(lines[:MAX_HEADER_ROW_NUMBER], delimiter=delimiter):
+        for number, cells in _read_records(lines[:MAX_HEADER_ROW_NUMBER], delimiter=delimiter, strict=False):
             if indexes := parse_header(cells, row_number=number):
                 return delimiter, number, cells, indexes
     raise InvalidInputError(
@@ -70,10 +70,12 @@ def _find_header(lines: list[str]) -> tuple[str, int, list[str], ColumnIndexes]:
     )
 
 
-def _read_records(lines: list[str], *, delimiter: str) -> Iterator[tuple[int, list[str]]]:
+def _read_records(lines: list[str], *, delimiter: str, strict: bool) -> Iterator[tuple[int, list[str]]]:
+    """Without `strict`, a quotation mark that is never closed hides all later rows in one cell."""
+    reader = csv.reader(lines, delimiter=delimiter, skipinitialspace=True, strict=strict)
     number = 0
     try:
-        for number, cells in enumerate(csv.reader(lines, delimiter=delimiter, skipinitialspace=True), start=1):
+        for number, cells in enumerate(reader, start=1):
             yield number, [normalize_line(cell.translate(INVISIBLE_CHARACTERS)) for cell in cells]
     except csv.Error as error:
         raise InvalidInputError(f"row {number + 1}: {error}", code="roster_malformed") from error
