@@ -1,5 +1,8 @@
 import type { FileClients } from '../../src/clients/fileClients';
 
 export function createFileFakes(): FileClients {
-  return {};
+  return {
+    pickCsvFile: async () => ({ name: 'intake.csv', formPart: new Blob(['name,email']), release: async () => {} }),
+    saveDownload: async () => 'saved',
+  };
 }

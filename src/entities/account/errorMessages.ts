@@ -1,1 +1,15 @@
-export const accountErrorMessages: Record<string, string> = {};
+export const accountErrorMessages: Record<string, string> = {
+  wrong_password: 'This is not your current password',
+  email_taken: 'Another account already has this e-mail address',
+  last_administrator: 'The centre needs one active administrator. Make someone else an administrator first.',
+  password_already_set: 'They have already set a password. “Forgot password?” sends them a new code.',
+  user_deactivated: 'This account is deactivated. Reactivate it first.',
+  deletion_already_requested: 'You have already asked for this',
+  deletion_already_decided: 'Another administrator has already handled this request',
+  roster_not_text: 'This is not a readable CSV file. In your spreadsheet, choose “Save as” and then “CSV UTF-8”.',
+  roster_header_missing: 'The file needs a row of headings with “Name” and “E-mail” above the people.',
+  roster_duplicate_column: 'Two columns have the same heading. Remove or rename one of them.',
+  roster_malformed: 'A quotation mark is missing or out of place.',
+  roster_empty: 'There are no people below the headings.',
+  roster_too_many_rows: 'The file has more than 5,000 rows. Split it into smaller files.',
+};

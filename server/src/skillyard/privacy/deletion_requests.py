@@ -36,7 +36,7 @@ async def open_deletion_request(transaction: SyncedTransaction, *, user_id: UUID
             kind=NotificationKind.DELETION_REQUEST,
             title="New deletion request",
             body="Someone has asked for their data to be deleted.",
-            link="admin",
+            link="admin?section=deletionRequests",
             subject_id=request.id,
             actor_id=user_id,
         )

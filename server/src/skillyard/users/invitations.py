@@ -19,12 +19,15 @@ INVITATION_LIFETIME = timedelta(days=14)
 INVITATION_SUBJECT = "Welcome to Skillyard"
 INVITATION_BODY = """Hello {display_name},
 
-Your training centre has created a Skillyard account for you. Open the app, tap "I have a code" and enter your \
-e-mail address and this code to choose your password:
+Your training centre has created a Skillyard account for you. To choose your password:
+
+1. Open the Skillyard app and tap "Forgot password?".
+2. Enter this e-mail address and tap "I already have a code".
+3. Enter this code:
 
 {code}
 
-It works once, for {lifetime_days} days. After that, tap "Forgot password?" to get a new one.
+It works once, for {lifetime_days} days. After that, tap "Send code" in step 2 to get a new one.
 """
 
 
