@@ -61,8 +61,8 @@ export function createPushStandIn(device: DeviceStore): PushStandIn {
       onMessage: (handler) => {
         handleMessage = handler;
       },
-      requestPermission: async () => requestPermission(device, 'notifications') === 'granted',
-      hasPermission: async () => isGranted('notifications'),
+      requestPermission: async () => requestPermission(device, 'notifications'),
+      getPermission: async () => device.getState().permissions.notifications,
       canScheduleExactTriggers: async () => isGranted('exactAlarms'),
       displayNotice: async (notice) => displayNotice(notice),
       scheduleTrigger: async (trigger) => scheduleTrigger(trigger),

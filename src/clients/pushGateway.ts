@@ -1,6 +1,6 @@
 import type { Notice, Trigger } from '../entities/notifications/notice';
-
-export type DeviceRegistration = { pushToken: string; platform: 'ios' | 'android' };
+import type { DeviceRegistration } from '../entities/notifications/writes';
+import type { PermissionStatus } from './device';
 
 /** A notice together with what the user did with it. */
 export type PushMessage = { notice: Notice; action: 'open' | 'accept' | 'decline' };
@@ -10,9 +10,10 @@ export type PushGateway = {
   register(token: string): Promise<DeviceRegistration>;
   /** Sets the handler for every app state, including a launch from a notification. Called once. */
   onMessage(handler: (message: PushMessage) => Promise<void>): void;
-  /** Shows the system prompt if the system still allows it, and returns whether notifications are permitted. */
-  requestPermission(): Promise<boolean>;
-  hasPermission(): Promise<boolean>;
+  /** Shows the system prompt if the system still allows it. */
+  requestPermission(): Promise<PermissionStatus>;
+  /** Android 13 and later report a blocked permission as `denied`. */
+  getPermission(): Promise<PermissionStatus>;
   canScheduleExactTriggers(): Promise<boolean>;
   displayNotice(notice: Notice): Promise<void>;
   /** Replaces the trigger with the same notice id. Rejects when `trigger.timestamp` is not in the future. */

@@ -56,15 +56,25 @@ function listRemovedIds(collection: ReadonlyMap<string, Entity>, name: Collectio
   return [...purgedIds, ...deletedIds];
 }
 
+/** Returns `collections` itself when nothing changes, so that an empty sync renders nothing. */
+function updateCollections(
+  collections: Collections,
+  upserts: Upserts,
+  getRemovedIds: (name: CollectionName) => string[],
+): Collections {
+  const updated = mapCollectionNames<Collections>((name) =>
+    updateCollection(collections[name], getRemovedIds(name), upserts[name] ?? []),
+  );
+  return COLLECTION_NAMES.every((name) => updated[name] === collections[name]) ? collections : updated;
+}
+
 export function applyUpserts(collections: Collections, upserts: Upserts): Collections {
-  return mapCollectionNames((name) => updateCollection(collections[name], [], upserts[name] ?? []));
+  return updateCollections(collections, upserts, () => []);
 }
 
 /** Applies scope resets, then deletions, then upserts. */
 export function applySyncPage(collections: Collections, page: SyncPage): Collections {
-  return mapCollectionNames((name) =>
-    updateCollection(collections[name], listRemovedIds(collections[name], name, page), page.upserts[name] ?? []),
-  );
+  return updateCollections(collections, page.upserts, (name) => listRemovedIds(collections[name], name, page));
 }
 
 /** Returns `upserts` without the entities that `page` upserts, deletes or purges. */

@@ -10,12 +10,21 @@ import {
 } from '@notifee/react-native';
 import { Platform } from 'react-native';
 
+import type { PermissionStatus } from '../clients/device';
 import type { PushGateway, PushMessage } from '../clients/pushGateway';
 import { logError } from '../entities/logError';
 import { ANDROID_CHANNELS, IOS_INVITATION_CATEGORY, toNotice, toNotification } from './notifeeNotification';
 
-function isAuthorized({ authorizationStatus }: NotificationSettings): boolean {
-  return authorizationStatus >= AuthorizationStatus.AUTHORIZED;
+const FIRST_ANDROID_VERSION_WITH_PROMPT = 33;
+
+function toPermissionStatus({ authorizationStatus }: NotificationSettings): PermissionStatus {
+  if (authorizationStatus >= AuthorizationStatus.AUTHORIZED) return 'granted';
+
+  const canPrompt =
+    Platform.OS === 'android'
+      ? Platform.Version >= FIRST_ANDROID_VERSION_WITH_PROMPT
+      : authorizationStatus === AuthorizationStatus.NOT_DETERMINED;
+  return canPrompt ? 'denied' : 'blocked';
 }
 
 function toPushMessage({ type, detail }: Event): PushMessage | null {
@@ -52,8 +61,8 @@ export function createNotifeePushGateway(notifee: typeof Notifee): PushGateway {
           .catch(logError);
       }
     },
-    requestPermission: async () => isAuthorized(await notifee.requestPermission()),
-    hasPermission: async () => isAuthorized(await notifee.getNotificationSettings()),
+    requestPermission: async () => toPermissionStatus(await notifee.requestPermission()),
+    getPermission: async () => toPermissionStatus(await notifee.getNotificationSettings()),
     canScheduleExactTriggers: async () => {
       const { android } = await notifee.getNotificationSettings();
       return android.alarm !== AndroidNotificationSetting.DISABLED;

@@ -20,6 +20,8 @@ export async function loadPersistedRecord<Values extends object>(
   return {
     store,
     setValue: (key, value) => {
+      if (JSON.stringify(value) === JSON.stringify(store.getState()[key])) return Promise.resolve();
+
       const values = { ...store.getState(), [key]: value };
       if (value === undefined) Reflect.deleteProperty(values, key);
       store.setState(values, true);

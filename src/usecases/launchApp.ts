@@ -1,7 +1,10 @@
 import type { Clients } from '../clients/clients';
 import { logError } from '../entities/logError';
+import { handlePushMessage } from './notifications/handlePushMessage';
+import { registerInstallation } from './notifications/registerDevice';
 import { createRoot, type Root } from './session/root';
 import { restoreSession } from './session/signIn';
+import { refreshInBackground } from './sync/refreshInBackground';
 
 const LINK_PREFIX = 'skillyard://';
 
@@ -9,11 +12,25 @@ function requestUrl(root: Root, url: string | null | undefined): void {
   if (url?.startsWith(LINK_PREFIX)) root.navigation.setState({ pendingLink: url.slice(LINK_PREFIX.length) });
 }
 
-/** Loads what the first screen needs, without using the network. Also runs when the app starts without a window. */
-export async function launchApp(clients: Clients): Promise<Root> {
+async function loadRoot(clients: Clients): Promise<Root> {
   const root = await createRoot(clients);
-  await restoreSession(root).catch(logError);
   clients.links.subscribe((url) => requestUrl(root, url));
-  requestUrl(root, await clients.links.getInitialUrl());
+  registerInstallation(root).catch(logError);
+  await restoreSession(root).catch(logError);
+  requestUrl(root, await clients.links.getInitialUrl().catch(logError));
   return root;
+}
+
+async function runBackgroundFetch(root: Root): Promise<void> {
+  const { session } = root.authentication.getState();
+  if (session) await refreshInBackground(session);
+}
+
+/** Loads what the first screen needs, without using the network. Also runs when the app starts without a window. */
+export function launchApp(clients: Clients): Promise<Root> {
+  const rootPromise = loadRoot(clients);
+  // The event that started the app is lost unless its handler is set synchronously.
+  clients.pushGateway.onMessage(async (message) => handlePushMessage(await rootPromise, message));
+  clients.backgroundFetch.register(async () => runBackgroundFetch(await rootPromise)).catch(logError);
+  return rootPromise;
 }

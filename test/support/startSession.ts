@@ -1,4 +1,5 @@
 import { launchApp } from '../../src/usecases/launchApp';
+import { keepNotificationsCurrent } from '../../src/usecases/notifications/keepNotificationsCurrent';
 import type { Root } from '../../src/usecases/session/root';
 import { closeSession, type Session } from '../../src/usecases/session/session';
 import { keepConnected } from '../../src/usecases/sync/keepConnected';
@@ -43,5 +44,6 @@ export async function restartSession(app: RunningApp): Promise<RunningApp> {
 /** Does what the app does while it is on screen, and resolves when the socket is connected. */
 export async function connectSession(session: Session): Promise<void> {
   addCleanUp(keepConnected(session));
+  addCleanUp(keepNotificationsCurrent(session));
   await waitUntil(() => expect(session.socket.connected).toBe(true));
 }

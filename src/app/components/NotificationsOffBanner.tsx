@@ -11,8 +11,8 @@ type Props = { style?: StyleProp<ViewStyle> };
 /** Renders nothing while notifications are permitted. */
 export function NotificationsOffBanner({ style }: Props) {
   const { permissions } = useClients();
-  const { isGranted, canRequest, requestPermission } = useNotificationPermission();
-  if (isGranted) return null;
+  const { status, canRequest, requestPermission } = useNotificationPermission();
+  if (status === 'granted') return null;
 
   // iOS lists an app's notifications in its settings only after the system prompt has appeared.
   const action = canRequest

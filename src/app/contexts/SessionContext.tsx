@@ -1,6 +1,7 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { createContext, type ReactNode, useContext, useEffect, useState } from 'react';
 
+import { keepNotificationsCurrent } from '../../usecases/notifications/keepNotificationsCurrent';
 import type { Session } from '../../usecases/session/session';
 import { keepConnected } from '../../usecases/sync/keepConnected';
 
@@ -25,6 +26,7 @@ export function SessionProvider({ session, children }: Props) {
   const [queryClient] = useState(createQueryClient);
   useEffect(() => () => queryClient.clear(), [queryClient]);
   useEffect(() => keepConnected(session), [session]);
+  useEffect(() => keepNotificationsCurrent(session), [session]);
 
   return (
     <SessionContext value={session}>

@@ -1,10 +1,11 @@
 import { useCallback, useEffect, useState } from 'react';
 
+import type { PermissionStatus } from '../../clients/device';
 import { logError } from '../../entities/logError';
 import { useClients } from '../contexts/RootContext';
 import { usePreference } from './usePreference';
 
-type PermissionState = { isGranted: boolean; canScheduleExactTriggers: boolean };
+type PermissionState = { status: PermissionStatus; canScheduleExactTriggers: boolean };
 
 type NotificationPermission = PermissionState & {
   /** False once the system prompt has appeared. From then on only the system settings change the permission. */
@@ -16,12 +17,12 @@ type NotificationPermission = PermissionState & {
 export function useNotificationPermission(): NotificationPermission {
   const { pushGateway, appState } = useClients();
   const [prompt, setPrompt] = usePreference('notificationPrompt');
-  const [state, setState] = useState<PermissionState>({ isGranted: true, canScheduleExactTriggers: true });
+  const [state, setState] = useState<PermissionState>({ status: 'granted', canScheduleExactTriggers: true });
 
   useEffect(() => {
     function readPermissions(): void {
-      Promise.all([pushGateway.hasPermission(), pushGateway.canScheduleExactTriggers()])
-        .then(([isGranted, canScheduleExactTriggers]) => setState({ isGranted, canScheduleExactTriggers }))
+      Promise.all([pushGateway.getPermission(), pushGateway.canScheduleExactTriggers()])
+        .then(([status, canScheduleExactTriggers]) => setState({ status, canScheduleExactTriggers }))
         .catch(logError);
     }
 
@@ -33,5 +34,5 @@ export function useNotificationPermission(): NotificationPermission {
     pushGateway.requestPermission().then(() => setPrompt('requested'), logError);
   }, [pushGateway, setPrompt]);
 
-  return { ...state, canRequest: prompt !== 'requested', requestPermission };
+  return { ...state, canRequest: state.status === 'denied' && prompt !== 'requested', requestPermission };
 }

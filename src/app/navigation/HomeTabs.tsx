@@ -16,6 +16,7 @@ import { countCalendarBadge } from '../../entities/appointments/badge';
 import { countChatBadge } from '../../entities/chat/badge';
 import { countGroupsBadge } from '../../entities/groups/badge';
 import { countNewsBadge } from '../../entities/news/badge';
+import { NotificationPermissionSheet } from '../components/NotificationPermissionSheet';
 import { TabBar } from '../components/TabBar';
 import { useSnapshot } from '../hooks/useSnapshot';
 import { CalendarScreen } from '../screens/CalendarScreen';
@@ -70,12 +71,15 @@ function HomeTabBar({ state, navigation }: BottomTabBarProps) {
 
 export function HomeTabs() {
   return (
-    <Tabs.Navigator tabBar={(props) => <HomeTabBar {...props} />} screenOptions={{ headerShown: false }}>
-      <Tabs.Screen name="Calendar" component={CalendarScreen} />
-      <Tabs.Screen name="News" component={NewsScreen} />
-      <Tabs.Screen name="Groups" component={GroupsScreen} />
-      <Tabs.Screen name="Chats" component={ChatsScreen} />
-      <Tabs.Screen name="Profile" component={ProfileScreen} />
-    </Tabs.Navigator>
+    <>
+      <Tabs.Navigator tabBar={(props) => <HomeTabBar {...props} />} screenOptions={{ headerShown: false }}>
+        <Tabs.Screen name="Calendar" component={CalendarScreen} />
+        <Tabs.Screen name="News" component={NewsScreen} />
+        <Tabs.Screen name="Groups" component={GroupsScreen} />
+        <Tabs.Screen name="Chats" component={ChatsScreen} />
+        <Tabs.Screen name="Profile" component={ProfileScreen} />
+      </Tabs.Navigator>
+      <NotificationPermissionSheet />
+    </>
   );
 }

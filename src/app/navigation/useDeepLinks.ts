@@ -9,6 +9,7 @@ import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { useRoot } from '../contexts/RootContext';
+import { useSession } from '../contexts/SessionContext';
 import { accountLinkPaths } from './routes/accountRoutes';
 import { appointmentLinkPaths } from './routes/appointmentRoutes';
 import { chatLinkPaths } from './routes/chatRoutes';
@@ -53,6 +54,7 @@ function openLink(containerRef: ContainerRef, link: string): void {
  */
 export function useDeepLinks(containerRef: ContainerRef): { onReady: () => void; onStateChange: () => void } {
   const { navigation } = useRoot();
+  const session = useSession();
   const pendingLink = useStore(navigation, (state) => state.pendingLink);
   const [isReady, setIsReady] = useState(false);
 
@@ -64,6 +66,8 @@ export function useDeepLinks(containerRef: ContainerRef): { onReady: () => void;
 
   return {
     onReady: () => setIsReady(true),
-    onStateChange: () => navigation.setState({ currentLink: getCurrentLink(containerRef) }),
+    onStateChange: () => {
+      session.currentLink = getCurrentLink(containerRef);
+    },
   };
 }

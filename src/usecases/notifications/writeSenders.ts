@@ -17,6 +17,10 @@ export const notificationWriteSenders: WriteSenders<NotificationWrite> = {
   },
   readNotifications: ({ api }, { notificationIds }) =>
     sendInBatches(notificationIds, (ids) => api.POST('/notifications/read', { body: { ids } })),
+  registerDevice: async ({ api }, { registration }) => {
+    await api.PUT('/devices/current', { body: registration });
+    return {};
+  },
   saveNotificationSettings: async ({ api }, { settings }) => {
     await api.PUT('/notification-settings', { body: settings });
   },

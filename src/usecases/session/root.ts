@@ -14,8 +14,8 @@ export type Root = {
   preferences: PersistedRecord<Preferences>;
   /** `wasRevoked` is true when the server, not the user, ended the last session. */
   authentication: StoreApi<{ session: Session | null; wasRevoked: boolean }>;
-  /** Deep link paths: the one that waits to be opened, and the one of the screen in front. */
-  navigation: StoreApi<{ pendingLink: string | null; currentLink: string | null }>;
+  /** `pendingLink` is the deep link path that opens as soon as a signed-in user's screens are up. */
+  navigation: StoreApi<{ pendingLink: string | null }>;
 };
 
 export async function createRoot(clients: Clients): Promise<Root> {
@@ -27,9 +27,8 @@ export async function createRoot(clients: Clients): Promise<Root> {
       session: null,
       wasRevoked: false,
     })),
-    navigation: createStore<{ pendingLink: string | null; currentLink: string | null }>(() => ({
+    navigation: createStore<{ pendingLink: string | null }>(() => ({
       pendingLink: null,
-      currentLink: null,
     })),
   };
 }

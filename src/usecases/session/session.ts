@@ -7,6 +7,7 @@ import { coalesceCalls } from '../../entities/coalesceCalls';
 import type { Snapshot } from '../../entities/snapshot';
 import type { Credentials } from '../../repositories/credentials';
 import { loadUserStores, type UserStores } from '../../repositories/userStores';
+import { createNotificationUpdater } from '../notifications/createNotificationUpdater';
 import { synchronizeCache } from '../sync/synchronizeCache';
 
 /**
@@ -23,9 +24,15 @@ export type Session = UserStores & {
   connection: StoreApi<{ isOnline: boolean }>;
   /** The sending loop of each thread of the write queue that has one, by thread key. */
   activeThreads: Map<string, Promise<void>>;
+  /** The deep link path of the screen in front. */
+  currentLink: string | null;
+  /** Epoch milliseconds. */
+  openedAt: number;
   isClosed: boolean;
   /** Resolves when a sync that started after the call has ended. A failure is reported through `connection`. */
   synchronize(): Promise<void>;
+  /** Makes the displayed notices and the triggers match the cache and the queue. Never rejects. */
+  updateNotifications(): Promise<void>;
 };
 
 export async function openSession(
@@ -43,8 +50,11 @@ export async function openSession(
     socket: clients.server.createSocket(token),
     connection: createStore<{ isOnline: boolean }>(() => ({ isOnline: true })),
     activeThreads: new Map(),
+    currentLink: null,
+    openedAt: Date.now(),
     isClosed: false,
     synchronize: coalesceCalls(() => synchronizeCache(session)),
+    updateNotifications: createNotificationUpdater(() => session),
   };
   return session;
 }

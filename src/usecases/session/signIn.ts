@@ -2,22 +2,25 @@ import { getData } from '../../clients/api';
 import { logError } from '../../entities/logError';
 import { type Credentials, loadCredentials, saveCredentials } from '../../repositories/credentials';
 import { removeOtherUsersData } from '../../repositories/userStores';
+import { registerDevice } from '../notifications/registerDevice';
 import type { Root } from './root';
-import { openSession } from './session';
+import { openSession, type Session } from './session';
 import { endRevokedSession } from './signOut';
 
-async function startSession(root: Root, credentials: Credentials): Promise<void> {
+async function startSession(root: Root, credentials: Credentials): Promise<Session> {
   const session = await openSession(root.clients, credentials, (revokedSession) => {
     endRevokedSession(root, revokedSession).catch(logError);
   });
   root.authentication.setState({ session, wasRevoked: false });
+  return session;
 }
 
 export async function signIn(root: Root, body: { email: string; password: string }): Promise<void> {
   const credentials = await getData(root.publicApi.POST('/auth/login', { body }));
   await removeOtherUsersData(root.clients.storage, credentials.user.id);
   await saveCredentials(root.clients, credentials);
-  await startSession(root, credentials);
+  const session = await startSession(root, credentials);
+  await registerDevice(root, session).catch(logError);
 }
 
 /** Continues the stored session, if there is one, without using the network. */

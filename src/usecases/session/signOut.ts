@@ -1,5 +1,5 @@
 import { removeCredentials } from '../../repositories/credentials';
-import { removeUserCache, removeUserData } from '../../repositories/userStores';
+import { removeSyncedUserData, removeUserData } from '../../repositories/userStores';
 import type { Root } from './root';
 import { closeSession, type Session } from './session';
 
@@ -8,10 +8,11 @@ async function endSession(root: Root, session: Session, wasRevoked: boolean): Pr
   try {
     await closeSession(session);
     await removeCredentials(root.clients);
+    // An update in progress could otherwise schedule a trigger after the cancellation.
+    await session.updateNotifications();
     await pushGateway.cancelAllNotices();
-    await (wasRevoked ? removeUserCache : removeUserData)(storage, session.userId);
+    await (wasRevoked ? removeSyncedUserData : removeUserData)(storage, session.userId);
   } finally {
-    root.navigation.setState({ currentLink: null });
     root.authentication.setState({ session: null, wasRevoked });
   }
 }

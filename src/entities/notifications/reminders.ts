@@ -1,0 +1,55 @@
+import { type Appointment, getResponse, isOpen } from '../appointments/appointment';
+import { formatPlace } from '../appointments/formatting';
+import { formatRelativeDay, formatTimeRange, MINUTE_MS } from '../dates';
+import type { Notice } from './notice';
+
+/** Android keeps at most 50 pending triggers and iOS 64. */
+export const MAX_TRIGGER_COUNT = 48;
+
+export type Reminder = {
+  notice: Notice;
+  /** When the reminder is due, in epoch milliseconds. */
+  timestamp: number;
+  /** When the appointment starts, in epoch milliseconds. */
+  startMs: number;
+};
+
+type DueTime = { appointment: Appointment; offsetMinutes: number; startMs: number; timestamp: number };
+
+function createReminder({ appointment, offsetMinutes, startMs, timestamp }: DueTime): Reminder {
+  const period = `${formatRelativeDay(startMs, timestamp)}, ${formatTimeRange(startMs, appointment.end)}`;
+  const body = [period, formatPlace(appointment)].filter(Boolean).join(' · ');
+  const notice: Notice = {
+    // Equal to the `key` of the server's reminder.
+    id: `reminder:${appointment.id}:${Math.floor(startMs / 1000)}:${offsetMinutes}`,
+    contentKey: `${appointment.title}\n${body}`,
+    kind: 'reminder',
+    title: `Reminder: ${appointment.title}`,
+    body,
+    link: `appointments/${appointment.id}`,
+  };
+  return { notice, timestamp, startMs };
+}
+
+/** Returns the reminders that are due for appointments that have not ended, then the next `MAX_TRIGGER_COUNT` ones. */
+export function listReminders(options: {
+  appointments: Iterable<Appointment>;
+  userId: string;
+  getOffsetMinutes: (appointment: Appointment) => number;
+  now: number;
+}): Reminder[] {
+  const { appointments, userId, getOffsetMinutes, now } = options;
+  const dueTimes = [...appointments]
+    .filter((appointment) => isOpen(appointment, now) && getResponse(appointment, userId) !== 'declined')
+    .map((appointment) => {
+      const startMs = Date.parse(appointment.start);
+      const offsetMinutes = getOffsetMinutes(appointment);
+      return { appointment, offsetMinutes, startMs, timestamp: startMs - offsetMinutes * MINUTE_MS };
+    })
+    .sort(
+      (first, second) => first.timestamp - second.timestamp || (first.appointment.id < second.appointment.id ? -1 : 1),
+    );
+
+  const dueCount = dueTimes.filter(({ timestamp }) => timestamp <= now).length;
+  return dueTimes.slice(0, dueCount + MAX_TRIGGER_COUNT).map(createReminder);
+}

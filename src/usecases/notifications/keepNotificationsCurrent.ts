@@ -1,0 +1,29 @@
+import type { Unsubscribe } from '../../clients/device';
+import type { Notification } from '../../entities/notifications/notice';
+import type { Session } from '../session/session';
+
+/** The phone reports neither a changed time zone nor a trigger that is late. */
+const CHECK_INTERVAL_MS = 60_000;
+
+/** Updates notices and triggers after every change until the returned function is called. */
+export function keepNotificationsCurrent(session: Session): Unsubscribe {
+  const { cache, queue, socket, clients } = session;
+  const update = (): void => void session.updateNotifications();
+  const cacheNotification = (notification: Notification): void =>
+    void cache.putEntities('notifications', [notification]);
+
+  socket.on('notification:new', cacheNotification);
+  const timer = setInterval(update, CHECK_INTERVAL_MS);
+  const subscriptions = [
+    cache.store.subscribe(update),
+    queue.store.subscribe(update),
+    clients.appState.subscribe(update),
+  ];
+  update();
+
+  return () => {
+    socket.off('notification:new', cacheNotification);
+    clearInterval(timer);
+    subscriptions.forEach((unsubscribe) => unsubscribe());
+  };
+}

@@ -1,0 +1,55 @@
+import { listChatNotices } from '../../entities/chat/notices';
+import { listGroupNotices } from '../../entities/groups/notices';
+import { listNewsNotices } from '../../entities/news/notices';
+import type { Notice } from '../../entities/notifications/notice';
+import { listUnreadNotifications } from '../../entities/notifications/notifications';
+import { reconcileNotices } from '../../entities/notifications/reconcileNotices';
+import { listServerNotices } from '../../entities/notifications/serverNotices';
+import { getNotificationSettings } from '../../entities/notifications/settings';
+import type { Snapshot } from '../../entities/snapshot';
+import { enqueueWrite } from '../queue/enqueueWrite';
+import { getSnapshot, type Session } from '../session/session';
+
+/** Tells the server which notifications have reached the user, which cancels their e-mails. */
+async function acknowledgeNotifications(session: Session, snapshot: Snapshot): Promise<void> {
+  const { acknowledgedIds } = session.notificationLog.store.getState();
+  const openIds = listUnreadNotifications(snapshot)
+    .filter(({ acknowledgedAt }) => acknowledgedAt === null)
+    .map(({ id }) => id);
+  const notificationIds = openIds.filter((id) => !acknowledgedIds.includes(id));
+  if (notificationIds.length === 0) return;
+
+  await enqueueWrite(
+    session,
+    { kind: 'acknowledgeNotifications', notificationIds },
+    { threadKey: 'notifications', label: null },
+  );
+  await session.notificationLog.setValue('acknowledgedIds', openIds);
+}
+
+/** Displays the notices other than reminders that have not alerted yet, and withdraws those that no longer apply. */
+export async function updateNotices(session: Session, { hasPermission }: { hasPermission: boolean }): Promise<void> {
+  const { pushGateway, appState } = session.clients;
+  const snapshot = getSnapshot(session);
+  const { disabledKinds } = getNotificationSettings(snapshot);
+  const previousLog = session.notificationLog.store.getState().notices;
+  const threadNotices = [...listChatNotices(snapshot), ...listGroupNotices(snapshot), ...listNewsNotices(snapshot)];
+  const recentKeys = [...snapshot.collections.notifications.values()]
+    .filter(({ createdAt }) => Date.parse(createdAt) >= session.openedAt)
+    .map(({ key }) => key);
+
+  function isSilent(notice: Notice): boolean {
+    const isFromBeforeSignIn = previousLog === null && !recentKeys.includes(notice.id);
+    const isOnScreen = threadNotices.includes(notice) && appState.isActive() && notice.link === session.currentLink;
+    return !hasPermission || disabledKinds.includes(notice.kind) || isFromBeforeSignIn || isOnScreen;
+  }
+
+  const notices = [...listServerNotices(snapshot), ...threadNotices];
+  const { cancelIds, display, log } = reconcileNotices(notices, previousLog ?? {}, isSilent);
+  await pushGateway.cancelNotices(cancelIds);
+  for (const notice of display) await pushGateway.displayNotice(notice);
+  await session.notificationLog.setValue('notices', log);
+
+  // Without the permission the user has seen nothing, so the server's e-mail must still go out.
+  if (hasPermission) await acknowledgeNotifications(session, snapshot);
+}

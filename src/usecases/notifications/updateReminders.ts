@@ -1,0 +1,51 @@
+import type { Appointment } from '../../entities/appointments/appointment';
+import { logError } from '../../entities/logError';
+import { reconcileReminders } from '../../entities/notifications/reconcileReminders';
+import { listReminders, type Reminder } from '../../entities/notifications/reminders';
+import { getNotificationSettings } from '../../entities/notifications/settings';
+import type { Snapshot } from '../../entities/snapshot';
+import { getSnapshot, type Session } from '../session/session';
+
+function listUserReminders(snapshot: Snapshot): Reminder[] {
+  const { collections, account, now } = snapshot;
+  if (getNotificationSettings(snapshot).disabledKinds.includes('reminder')) return [];
+
+  return listReminders({
+    appointments: collections.appointments.values(),
+    userId: account.id,
+    getOffsetMinutes: (appointment: Appointment) =>
+      collections.reminderPreferences.get(appointment.id)?.reminderMinutes ?? appointment.reminderMinutes,
+    now,
+  });
+}
+
+/** Makes the operating system's triggers match the cache and the queue, and displays the reminders that are due. */
+export async function updateReminders(
+  session: Session,
+  options: { hasPermission: boolean; isLaunch: boolean },
+): Promise<void> {
+  const { pushGateway } = session.clients;
+  const isExact = await pushGateway.canScheduleExactTriggers();
+  const pendingTriggers = await pushGateway.listTriggers();
+  const snapshot = getSnapshot(session);
+
+  const { cancelIds, display, schedule, log } = reconcileReminders({
+    reminders: options.hasPermission ? listUserReminders(snapshot) : [],
+    pendingTriggers,
+    log: session.notificationLog.store.getState().reminders,
+    sentIds: new Set([...snapshot.collections.notifications.values()].map(({ key }) => key)),
+    isExact,
+    isLaunch: options.isLaunch,
+    now: snapshot.now,
+  });
+
+  /** A reminder that the system rejected stays out of the log, so the next update or the server delivers it. */
+  const omitFromLog = (noticeId: string) => (error: unknown) => {
+    logError(error);
+    Reflect.deleteProperty(log, noticeId);
+  };
+  await pushGateway.cancelNotices(cancelIds);
+  for (const notice of display) await pushGateway.displayNotice(notice).catch(omitFromLog(notice.id));
+  for (const trigger of schedule) await pushGateway.scheduleTrigger(trigger).catch(omitFromLog(trigger.notice.id));
+  await session.notificationLog.setValue('reminders', log);
+}
