@@ -38,7 +38,7 @@ export function createStandIns({ apiUrl }: { apiUrl: string }): { clients: Clien
     clipboard: { copyText: (text) => void navigator.clipboard.writeText(text) },
     links: { ...system.clients.links, openUrl: async (url) => void window.open(url, '_blank', 'noopener') },
     files: createFileStandIns(),
-    images: createImageStandIns(),
+    images: createImageStandIns(device),
     meetings: createMeetingStandIns(),
   };
 

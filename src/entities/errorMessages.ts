@@ -4,6 +4,7 @@ import { appointmentEditorErrorMessages } from './appointmentEditor/errorMessage
 import { appointmentErrorMessages } from './appointments/errorMessages';
 import { chatErrorMessages } from './chat/errorMessages';
 import { groupErrorMessages } from './groups/errorMessages';
+import { imageErrorMessages } from './images/errorMessages';
 import { meetingErrorMessages } from './meetings/errorMessages';
 import { newsErrorMessages } from './news/errorMessages';
 
@@ -17,6 +18,7 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   ...appointmentErrorMessages,
   ...chatErrorMessages,
   ...groupErrorMessages,
+  ...imageErrorMessages,
   ...meetingErrorMessages,
   ...newsErrorMessages,
 };

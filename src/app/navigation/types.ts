@@ -11,7 +11,8 @@ import type { NewsRouteParams } from './routes/newsRoutes';
 import type { NotificationRouteParams } from './routes/notificationRoutes';
 
 export type TabParams = {
-  Calendar: undefined;
+  /** `day` (YYYY-MM-DD) selects that day. */
+  Calendar: { day?: string } | undefined;
   News: undefined;
   Groups: undefined;
   Chats: undefined;

@@ -1,7 +1,11 @@
 import { type Appointment, getResponse, isOpen } from '../appointments/appointment';
 import { formatPlace } from '../appointments/formatting';
+import { getLocalAppointments } from '../appointments/localAppointments';
+import { getOwnReminderMinutes } from '../appointments/reminderOffset';
 import { formatRelativeDay, formatTimeRange, MINUTE_MS } from '../dates';
+import type { Snapshot } from '../snapshot';
 import type { Notice } from './notice';
+import { getNotificationSettings } from './settings';
 
 /** Android keeps at most 50 pending triggers and iOS 64. */
 export const MAX_TRIGGER_COUNT = 48;
@@ -32,18 +36,15 @@ function createReminder({ appointment, offsetMinutes, startMs, timestamp }: DueT
 }
 
 /** Returns the reminders that are due for appointments that have not ended, then the next `MAX_TRIGGER_COUNT` ones. */
-export function listReminders(options: {
-  appointments: Iterable<Appointment>;
-  userId: string;
-  getOffsetMinutes: (appointment: Appointment) => number;
-  now: number;
-}): Reminder[] {
-  const { appointments, userId, getOffsetMinutes, now } = options;
-  const dueTimes = [...appointments]
-    .filter((appointment) => isOpen(appointment, now) && getResponse(appointment, userId) !== 'declined')
+export function listReminders(snapshot: Snapshot): Reminder[] {
+  const { collections, writes, account, now } = snapshot;
+  if (getNotificationSettings(snapshot).disabledKinds.includes('reminder')) return [];
+
+  const dueTimes = [...getLocalAppointments(snapshot).values()]
+    .filter((appointment) => isOpen(appointment, now) && getResponse(appointment, account.id) !== 'declined')
     .map((appointment) => {
       const startMs = Date.parse(appointment.start);
-      const offsetMinutes = getOffsetMinutes(appointment);
+      const offsetMinutes = getOwnReminderMinutes(appointment, collections, writes) ?? appointment.reminderMinutes;
       return { appointment, offsetMinutes, startMs, timestamp: startMs - offsetMinutes * MINUTE_MS };
     })
     .sort(

@@ -1,4 +1,4 @@
-import { type Appointment, getResponse, hasEnded } from '../appointments/appointment';
+import { type Appointment, getResponse } from '../appointments/appointment';
 import { MINUTE_MS } from '../dates';
 import type { Snapshot } from '../snapshot';
 import type { Notice, Notification } from './notice';
@@ -27,7 +27,7 @@ function isSuperseded(notification: Notification, newerNotifications: Notificati
 function isExpired({ kind, createdAt }: Notification, appointment: Appointment | undefined, now: number): boolean {
   if (kind === 'meeting') return now - Date.parse(createdAt) > MAX_MEETING_NOTICE_AGE_MS;
   // A notice about an occurrence may also concern the later ones.
-  return appointment?.seriesId === null && hasEnded(appointment, now);
+  return appointment?.seriesId === null && Date.parse(appointment.end) <= now;
 }
 
 /** Returns the notices for the server's unread notifications that are still true, newest first. */

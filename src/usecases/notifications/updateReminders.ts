@@ -1,23 +1,7 @@
-import type { Appointment } from '../../entities/appointments/appointment';
 import { logError } from '../../entities/logError';
 import { reconcileReminders } from '../../entities/notifications/reconcileReminders';
-import { listReminders, type Reminder } from '../../entities/notifications/reminders';
-import { getNotificationSettings } from '../../entities/notifications/settings';
-import type { Snapshot } from '../../entities/snapshot';
+import { listReminders } from '../../entities/notifications/reminders';
 import { getSnapshot, type Session } from '../session/session';
-
-function listUserReminders(snapshot: Snapshot): Reminder[] {
-  const { collections, account, now } = snapshot;
-  if (getNotificationSettings(snapshot).disabledKinds.includes('reminder')) return [];
-
-  return listReminders({
-    appointments: collections.appointments.values(),
-    userId: account.id,
-    getOffsetMinutes: (appointment: Appointment) =>
-      collections.reminderPreferences.get(appointment.id)?.reminderMinutes ?? appointment.reminderMinutes,
-    now,
-  });
-}
 
 /** Makes the operating system's triggers match the cache and the queue, and displays the reminders that are due. */
 export async function updateReminders(
@@ -30,7 +14,7 @@ export async function updateReminders(
   const snapshot = getSnapshot(session);
 
   const { cancelIds, display, schedule, log } = reconcileReminders({
-    reminders: options.hasPermission ? listUserReminders(snapshot) : [],
+    reminders: options.hasPermission ? listReminders(snapshot) : [],
     pendingTriggers,
     log: session.notificationLog.store.getState().reminders,
     sentIds: new Set([...snapshot.collections.notifications.values()].map(({ key }) => key)),

@@ -6,8 +6,10 @@ import type { ServerSocket } from '../../clients/serverTransport';
 import { coalesceCalls } from '../../entities/coalesceCalls';
 import type { Snapshot } from '../../entities/snapshot';
 import type { Credentials } from '../../repositories/credentials';
+import { createImageUploads, type ImageUploads } from '../../repositories/imageUploads';
 import { loadUserStores, type UserStores } from '../../repositories/userStores';
 import { createNotificationUpdater } from '../notifications/createNotificationUpdater';
+import { cancelAllUploads } from '../images/uploadAttachments';
 import { synchronizeCache } from '../sync/synchronizeCache';
 
 /**
@@ -28,6 +30,7 @@ export type Session = UserStores & {
   currentLink: string | null;
   /** Epoch milliseconds. */
   openedAt: number;
+  uploads: ImageUploads;
   isClosed: boolean;
   /** Resolves when a sync that started after the call has ended. A failure is reported through `connection`. */
   synchronize(): Promise<void>;
@@ -52,6 +55,7 @@ export async function openSession(
     activeThreads: new Map(),
     currentLink: null,
     openedAt: Date.now(),
+    uploads: createImageUploads(),
     isClosed: false,
     synchronize: coalesceCalls(() => synchronizeCache(session)),
     updateNotifications: createNotificationUpdater(() => session),
@@ -62,6 +66,7 @@ export async function openSession(
 export async function closeSession(session: Session): Promise<void> {
   session.isClosed = true;
   session.socket.disconnect();
+  cancelAllUploads(session);
   await session.closeStores();
 }
 

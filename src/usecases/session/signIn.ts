@@ -3,6 +3,7 @@ import { logError } from '../../entities/logError';
 import { type Credentials, loadCredentials, saveCredentials } from '../../repositories/credentials';
 import { removeOtherUsersData } from '../../repositories/userStores';
 import { registerDevice } from '../notifications/registerDevice';
+import { deleteUnusedImageFiles } from '../images/deleteImageFiles';
 import type { Root } from './root';
 import { openSession, type Session } from './session';
 import { endRevokedSession } from './signOut';
@@ -11,6 +12,7 @@ async function startSession(root: Root, credentials: Credentials): Promise<Sessi
   const session = await openSession(root.clients, credentials, (revokedSession) => {
     endRevokedSession(root, revokedSession).catch(logError);
   });
+  deleteUnusedImageFiles(session).catch(logError);
   root.authentication.setState({ session, wasRevoked: false });
   return session;
 }

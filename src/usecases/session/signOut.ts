@@ -1,5 +1,6 @@
 import { removeCredentials } from '../../repositories/credentials';
 import { removeSyncedUserData, removeUserData } from '../../repositories/userStores';
+import { deleteImageFiles } from '../images/deleteImageFiles';
 import type { Root } from './root';
 import { closeSession, type Session } from './session';
 
@@ -12,6 +13,7 @@ async function endSession(root: Root, session: Session, wasRevoked: boolean): Pr
     await session.updateNotifications();
     await pushGateway.cancelAllNotices();
     await (wasRevoked ? removeSyncedUserData : removeUserData)(storage, session.userId);
+    if (!wasRevoked) await deleteImageFiles(root.clients.images.files);
   } finally {
     root.authentication.setState({ session: null, wasRevoked });
   }
