@@ -43,6 +43,7 @@ const nativeIoPackages = [
   '@react-native-async-storage/async-storage',
   '@react-native-clipboard/clipboard',
   '@react-native-community/netinfo',
+  '@react-native-documents/picker',
   'react-native-background-fetch',
   'react-native-blob-util',
   'react-native-bootsplash',

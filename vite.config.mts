@@ -17,7 +17,7 @@ function createWorkletsPlugin() {
     rolldown: { filter: { code: /worklet|reanimated|gesture-handler/ } },
   });
   return babel({
-    exclude: [/node_modules\/(?!react-native-(gesture-handler|keyboard-controller)\/)/, /\0/],
+    exclude: [/node_modules\/(?!react-native-(gesture-handler|keyboard-controller|zoom-toolkit)\/)/, /\0/],
     parserOpts: { plugins: ['jsx'] },
     presets: [preset],
   });

@@ -12,6 +12,8 @@ type AutolinkingConfig = {
   dependencies: Record<string, { platforms: { ios: object | null; android: { libraryName?: string } | null } }>;
 };
 
+const xcodeProjectPath = 'ios/Skillyard.xcodeproj/project.pbxproj';
+
 function checkAutolinking({ project, dependencies }: AutolinkingConfig): void {
   assert(project.ios && project.android, 'Autolinking did not find both native projects');
   for (const [name, { platforms }] of Object.entries(dependencies)) {
@@ -42,15 +44,24 @@ function checkCodegen({ dependencies }: AutolinkingConfig): void {
   console.log(`Codegen: ${specNames.length} specifications on both platforms`);
 }
 
+function assertFileContains(filePath: string, text: string): void {
+  assert(readFileSync(filePath, 'utf8').includes(text), `${filePath} does not contain ${text}`);
+}
+
 function checkIosFonts(): void {
   for (const fontName of readdirSync('src/app/assets/fonts').filter((name) => name.endsWith('.otf'))) {
-    for (const filePath of ['ios/Skillyard/Info.plist', 'ios/Skillyard.xcodeproj/project.pbxproj']) {
-      assert(readFileSync(filePath, 'utf8').includes(fontName), `${filePath} does not list ${fontName}`);
-    }
+    assertFileContains('ios/Skillyard/Info.plist', fontName);
+    assertFileContains(xcodeProjectPath, fontName);
   }
+}
+
+function checkVersions(): void {
+  assertFileContains('android/app/build.gradle', `versionName "${packageJson.version}"`);
+  assertFileContains(xcodeProjectPath, `MARKETING_VERSION = ${packageJson.version};`);
 }
 
 const config = JSON.parse(execFileSync('react-native', ['config'], { encoding: 'utf8' })) as AutolinkingConfig;
 checkAutolinking(config);
 checkCodegen(config);
 checkIosFonts();
+checkVersions();

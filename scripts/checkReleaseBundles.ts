@@ -11,7 +11,7 @@ type SourceMap = { sections: { map: { sources: string[] } }[] };
 
 const bundleDirectory = path.join(outputDirectory, 'bundles');
 const releaseApiUrl = 'https://skillyard.example';
-const releaseSourcePattern = /^(src\/|node_modules\/|index\.js$|app\.json$|__prelude__$)/;
+const releaseSourcePattern = /^(src\/|node_modules\/|index\.js$|(app|package)\.json$|__prelude__$)/;
 const hermescPath = path.join(
   projectDirectory,
   'node_modules/hermes-compiler/hermesc',
