@@ -3,9 +3,9 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 from typing import Annotated, NoReturn
 
-import asyncpg
 import typer
 from pydantic import BaseModel, Field, ValidationError
+from sqlalchemy.exc import DBAPIError
 
 from skillyard.auth.passwords import hash_password
 from skillyard.auth.schemas import NewPassword
@@ -98,8 +98,10 @@ def report_errors() -> Iterator[None]:
         exit_with_error("\n".join(f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()))
     except ApplicationError as error:
         exit_with_error(error.message)
-    except (OSError, asyncpg.PostgresError) as error:
-        exit_with_error(f"Cannot use DATABASE_URL or IMAGE_DIRECTORY: {error or type(error).__name__}")
+    except DBAPIError as error:
+        exit_with_error(f"Cannot use DATABASE_URL: {error.orig}")
+    except OSError as error:
+        exit_with_error(f"Cannot use DATABASE_URL or IMAGE_DIRECTORY: {error!r}")
 
 
 def exit_with_error(message: str) -> NoReturn:

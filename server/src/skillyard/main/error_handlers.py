@@ -1,11 +1,10 @@
 from http import HTTPStatus
 
-import asyncpg
 import structlog
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
-from sqlalchemy.exc import DBAPIError
+from sqlalchemy.exc import InterfaceError, OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
@@ -37,10 +36,8 @@ def add_error_handlers(api: FastAPI) -> None:
 
     @api.exception_handler(OSError)
     @api.exception_handler(PoolTimeoutError)
-    @api.exception_handler(asyncpg.CannotConnectNowError)
-    @api.exception_handler(DBAPIError)
+    @api.exception_handler(InterfaceError)
+    @api.exception_handler(OperationalError)
     async def handle_outage(_request: Request, error: Exception) -> JSONResponse:
-        if isinstance(error, DBAPIError) and not error.connection_invalidated:
-            raise error
         logger.error("dependency_unavailable", error_type=type(error).__name__)
         return build_error_response(UnavailableError("the database or the disk is unavailable; retry later"))
