@@ -72,17 +72,21 @@ def _open_image(upload: bytes) -> Image.Image:
 
 
 def _decode_image(source: Image.Image, *, keep_alpha: bool) -> Image.Image:
-    scale = min(1, MAX_EDGE / max(source.size))
-    target_size = (max(1, round(source.width * scale)), max(1, round(source.height * scale)))
-    source.draft(None, target_size)
+    source.draft(None, _get_scaled_size(source))
     source.load()
     # pillow-heif rotates while decoding and resets the EXIF orientation, so this never rotates twice.
     ImageOps.exif_transpose(source, in_place=True)
     image = _convert_color_mode(source, keep_alpha=keep_alpha)
-    image.thumbnail((MAX_EDGE, MAX_EDGE))
+    if max(image.size) > MAX_EDGE:
+        image = image.resize(_get_scaled_size(image))
     # Encoders copy `info` into the file. The ICC profile stays because it defines the colours.
     image.info = {"icc_profile": image.info.get("icc_profile")}
     return image
+
+
+def _get_scaled_size(image: Image.Image) -> tuple[int, int]:
+    scale = min(1, MAX_EDGE / max(image.size))
+    return max(1, round(image.width * scale)), max(1, round(image.height * scale))
 
 
 def _convert_color_mode(image: Image.Image, *, keep_alpha: bool) -> Image.Image:

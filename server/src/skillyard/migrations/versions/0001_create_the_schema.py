@@ -261,13 +261,22 @@ def upgrade() -> None:
         sa.Column("body", sa.Text(), nullable=False),
         sa.Column("image_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
         sa.Column("menu_week", sa.Text(), nullable=True),
+        sa.Column("menu_days", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("author_id", sa.Uuid(), nullable=True),
         sa.Column("published", sa.Boolean(), nullable=False),
         sa.Column("published_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("sequence", sa.BigInteger(), nullable=False),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("(type = 'menu') = (menu_week IS NOT NULL)", name=op.f("ck_posts_menu_has_week")),
         sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_posts_author_id"), ondelete="SET NULL"),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_posts")),
     )
     op.create_index(op.f("ix_posts_author_id"), "posts", ["author_id"], unique=False)
+    op.create_index(
+        op.f("ix_posts_menu_week"), "posts", ["menu_week"], unique=True, postgresql_where=sa.text("published")
+    )
+    op.create_index(op.f("ix_posts_sequence"), "posts", ["sequence"], unique=False)
     op.create_table(
         "queued_mails",
         sa.Column("id", sa.Uuid(), nullable=False),
