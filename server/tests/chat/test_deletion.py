@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 from sqlalchemy import select
 
 from skillyard.change_log.transaction import begin_synced_write
@@ -42,6 +44,10 @@ async def test_deleting_twice_succeeds(runtime, participant, direct_chat_id):
     await participant.client.delete(f"/messages/{message['id']}")
 
     assert (await participant.client.delete(f"/messages/{message['id']}")).status_code == 204
+
+
+async def test_deleting_a_message_that_never_arrived_is_not_found(participant):
+    assert (await participant.client.delete(f"/messages/{uuid4()}")).status_code == 404
 
 
 async def test_recipient_cannot_delete_a_message(runtime, participant, employee, direct_chat_id):

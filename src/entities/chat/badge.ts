@@ -1,3 +1,7 @@
 import type { Snapshot } from '../snapshot';
+import { countUnreadEntries } from '../threads/thread';
+import { listChats } from './conversations';
 
-export const countChatBadge: (snapshot: Snapshot) => number = () => 0;
+export function countChatBadge(snapshot: Snapshot): number {
+  return countUnreadEntries(listChats(snapshot).map(({ thread }) => thread));
+}

@@ -19,7 +19,9 @@ async def erase_chat_data(transaction: SyncedTransaction, *, user_id: UUID) -> N
     session = transaction.session
     statement = delete(Message).where(Message.sender_id == user_id).returning(Message.id, Message.conversation_id)
     deleted_messages = (await session.execute(statement)).all()
-    await detach_images(transaction, holder_ids=[message.id for message in deleted_messages])
+    await detach_images(
+        transaction, collection=Collection.MESSAGES, holder_ids=[message.id for message in deleted_messages]
+    )
     for message_id, conversation_id in deleted_messages:
         record_deletion(transaction, collection=Collection.MESSAGES, scope_id=conversation_id, entity_id=message_id)
         record_conversation_change(transaction, conversation_id=conversation_id)

@@ -10,7 +10,7 @@ from skillyard.change_log.transaction import SyncedTransaction
 from skillyard.chat.conversations import record_conversation_change
 from skillyard.chat.schemas import MessageDetailSchema, MessageSchema, NewMessageRequest
 from skillyard.chat.sync import list_messages, load_conversations, load_messages, serialize_messages
-from skillyard.core.errors import AccessDeniedError, ConflictError
+from skillyard.core.errors import AccessDeniedError, ConflictError, NotFoundError
 from skillyard.core.transaction import Transaction
 from skillyard.images.attachments import attach_images, detach_images
 from skillyard.models.change_log import Collection
@@ -50,6 +50,7 @@ async def send_message(transaction: SyncedTransaction, *, request: NewMessageReq
     await attach_images(
         transaction,
         image_ids=request.image_ids,
+        collection=Collection.MESSAGES,
         holder_id=request.id,
         scope_id=conversation_id,
         actor_id=sender.user.id,
@@ -67,7 +68,7 @@ async def delete_message(transaction: SyncedTransaction, *, message_id: UUID, ac
     message.text = ""
     message.image_ids = []
     message.deleted = True
-    await detach_images(transaction, holder_ids=[message_id])
+    await detach_images(transaction, collection=Collection.MESSAGES, holder_ids=[message_id])
     record_change(transaction, collection=Collection.MESSAGES, scope_id=message.conversation_id, entity_id=message_id)
     record_conversation_change(transaction, conversation_id=message.conversation_id)
 
@@ -118,6 +119,6 @@ async def _get_resent_message(transaction: Transaction, *, request: NewMessageRe
 async def _get_readable_message(transaction: Transaction, *, message_id: UUID, user_id: UUID) -> Message:
     message = await transaction.session.get(Message, message_id)
     if message is None:
-        raise AccessDeniedError(f"user {user_id} has no access to {message_id}")
+        raise NotFoundError(f"message {message_id} does not exist")
     await require_scope_member(transaction, scope_id=message.conversation_id, user_id=user_id)
     return message

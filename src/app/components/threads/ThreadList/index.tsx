@@ -1,0 +1,109 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { ThreadEntry } from '../../../../entities/threads/entries';
+import type { Thread } from '../../../../entities/threads/thread';
+import { useMarkThreadRead } from '../../../hooks/useReadMarker';
+import { spacing } from '../../../styles/metrics';
+import { HistoryStatus } from './HistoryStatus';
+import { JumpButton } from './JumpButton';
+import { type RenderEntry, ThreadRow } from './ThreadRow';
+import { useNewEntries } from './useNewEntries';
+import { type FetchHistoryPage, useThreadHistory } from './useThreadHistory';
+
+type Props = { thread: Thread; fetchPage: FetchHistoryPage; renderEntry: RenderEntry; emptyState: ReactNode };
+
+type ListProps = FlashListProps<ThreadEntry>;
+
+/** Within this fraction of the list's height from the end, the list follows new entries and marks them as read. */
+const END_THRESHOLD = 0.2;
+const POSITION_OPTIONS = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: END_THRESHOLD,
+  animateAutoScrollToBottom: false,
+};
+
+/** The entries of a thread, opened at the latest. It pages the history in and moves the read position. */
+export function ThreadList({ thread, fetchPage, renderEntry, emptyState }: Props) {
+  const { entries, unreadEntries, hasOlder } = thread;
+  const list = useRef<FlashListRef<ThreadEntry>>(null);
+  const history = useThreadHistory(thread, fetchPage);
+  const { newEntries, isComplete } = useNewEntries(thread);
+  const [isAtEnd, setIsAtEnd] = useState(true);
+  const [firstNewVisibility, setFirstNewVisibility] = useState<'unknown' | 'above' | 'seen'>('unknown');
+  const firstNewId = isComplete ? newEntries[0]?.id : undefined;
+  useMarkThreadRead(thread.id, isAtEnd ? (unreadEntries.at(-1)?.sequence ?? 0) : 0);
+
+  // A row's height depends on its predecessor. Holding the oldest entry back keeps a new page from resizing any row.
+  const hiddenCount = hasOlder && entries.length > 1 ? 1 : 0;
+  const rows = useMemo(() => entries.slice(hiddenCount), [entries, hiddenCount]);
+
+  const lastEntry = entries.at(-1);
+  const lastQueuedId = lastEntry?.sequence === null ? lastEntry.id : undefined;
+  useEffect(() => {
+    if (lastQueuedId) void list.current?.scrollToEnd({ animated: false });
+  }, [lastQueuedId]);
+
+  const trackEnd: ListProps['onScroll'] = ({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
+    const distanceToEnd = contentSize.height - contentOffset.y - layoutMeasurement.height;
+    setIsAtEnd(distanceToEnd <= layoutMeasurement.height * END_THRESHOLD);
+  };
+
+  const trackFirstNew: ListProps['onViewableItemsChanged'] = ({ viewableItems }) => {
+    if (viewableItems.length === 0) return;
+    const isVisible = viewableItems.some(({ item }) => item.id === firstNewId);
+    setFirstNewVisibility((visibility) => (isVisible || visibility === 'seen' ? 'seen' : 'above'));
+  };
+
+  function jumpToFirstNew(): void {
+    const firstNewIndex = rows.findIndex(({ id }) => id === firstNewId);
+    void list.current?.scrollToIndex({ index: Math.max(0, firstNewIndex), animated: false });
+  }
+
+  if (entries.length === 0) return emptyState;
+
+  return (
+    <View style={styles.frame}>
+      <FlashList
+        ref={list}
+        data={rows}
+        keyExtractor={({ id }) => id}
+        getItemType={({ images }) => (images.length > 0 ? 'images' : 'text')}
+        renderItem={({ item, index }) => (
+          <ThreadRow
+            entry={item}
+            previous={entries[index + hiddenCount - 1]}
+            next={rows[index + 1]}
+            firstNewId={firstNewId}
+            renderEntry={renderEntry}
+          />
+        )}
+        ListHeaderComponent={hasOlder ? <HistoryStatus history={history} /> : null}
+        maintainVisibleContentPosition={POSITION_OPTIONS}
+        onStartReached={history.requestPage}
+        onStartReachedThreshold={1}
+        onScroll={trackEnd}
+        onViewableItemsChanged={trackFirstNew}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      />
+      {firstNewVisibility === 'above' && newEntries.length > 0 && (
+        <JumpButton direction="up" newCount={newEntries.length} onPress={jumpToFirstNew} />
+      )}
+      {!isAtEnd && (
+        <JumpButton
+          direction="down"
+          newCount={unreadEntries.length}
+          onPress={() => void list.current?.scrollToEnd({ animated: false })}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1 },
+  content: { paddingTop: spacing.xs },
+});
