@@ -67,6 +67,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   segment: { minHeight: MIN_TOUCH_TARGET, paddingVertical: 9 },
   equalSegment: { flex: 1 },
   pressed: { opacity: 0.6 },
-  thumb: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 11, borderRadius: 9 },
+  thumb: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 9, borderRadius: 9 },
   selectedThumb: { backgroundColor: colors.raised, boxShadow: shadows.raised },
 }));

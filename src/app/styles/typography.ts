@@ -28,5 +28,9 @@ export const MAX_COMPACT_FONT_SCALE = 1.3;
 
 /** Type for the initials in an avatar whose diameter is `avatarSize`. */
 export function getInitialsStyle(avatarSize: number): TextStyle {
-  return { fontFamily: fontFamilies.semibold, fontSize: Math.round(avatarSize * 0.38), lineHeight: avatarSize };
+  return {
+    fontFamily: fontFamilies.semibold,
+    fontSize: Math.max(textStyles.micro.fontSize, Math.round(avatarSize * 0.38)),
+    lineHeight: avatarSize,
+  };
 }

@@ -25,13 +25,15 @@ type Props = {
   onChangeView: (view: CalendarView) => void;
 };
 
-/** The screen width at which "September 2027" fits beside the controls at normal text size. */
-const FULL_TITLE_MIN_WIDTH = 388;
+/** At normal text size: the header's width without the month name, and an upper estimate for each of its letters. */
+const FIXED_WIDTH = 264;
+const LETTER_WIDTH = 14;
 
 export function CalendarHeader({ month, view, onSelectMonth, onChangeView }: Props) {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const hasRoomForFullName = useWindowDimensions().width / useCompactFontScale() >= FULL_TITLE_MIN_WIDTH;
   const { year, monthName, shortMonthName } = getDateParts(month);
+  const hasRoomForFullName =
+    useWindowDimensions().width / useCompactFontScale() >= FIXED_WIDTH + monthName.length * LETTER_WIDTH;
 
   return (
     <View style={styles.header}>

@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useNavigation, type RouteProp } from '@react-navigation/native';
+import { useCallback, useEffect, useEffectEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getMonthStart, getWeekStart, toDayKey } from '../../../entities/dates';
@@ -12,6 +12,7 @@ import { useHasSynced } from '../../hooks/useCache';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useNow } from '../../hooks/useNow';
 import { usePreference } from '../../hooks/usePreference';
+import type { TabParams } from '../../navigation/types';
 import { CalendarHeader } from './CalendarHeader';
 import { FailedWrites } from './FailedWrites';
 import { MonthView } from './MonthView';
@@ -19,7 +20,9 @@ import { TodayButton } from './TodayButton';
 import { useDaySelection } from './useDaySelection';
 import { WeekView } from './WeekView';
 
-export function CalendarScreen() {
+type Props = { route: RouteProp<TabParams, 'Calendar'> };
+
+export function CalendarScreen({ route }: Props) {
   const navigation = useNavigation();
   const canCreate = isEmployee(useCurrentUser().role);
   const entries = useCalendarEntries();
@@ -29,6 +32,11 @@ export function CalendarScreen() {
   const [view, setView] = usePreference('calendarView');
 
   const { today, selectedDay, selectDay } = selection;
+  const selectRequestedDay = useEffectEvent(selectDay);
+  useEffect(() => {
+    if (route.params?.day) selectRequestedDay(route.params.day);
+  }, [route.params]);
+
   const isTodayShown = view === 'month' ? selectedDay === today : getWeekStart(selectedDay) === getWeekStart(today);
   const openAppointment = useCallback(
     (appointmentId: string) => navigation.navigate('AppointmentDetail', { appointmentId }),

@@ -30,8 +30,7 @@ export function DayCell({ date, marking, state, onPress }: Props) {
   const isMuted = state === 'disabled' || isWeekend(date.dateString);
   return (
     <Touchable
-      aria-label={marking.accessibilityLabel}
-      accessibilityState={{ selected: marking.selected }}
+      aria-label={marking.selected ? `${marking.accessibilityLabel}, selected` : marking.accessibilityLabel}
       onPress={() => onPress?.(date)}
       style={styles.cell}
     >

@@ -8,7 +8,6 @@ import {
   getMinuteOfDay,
   toDayKey,
 } from '../../../../entities/dates';
-import { useCompactFontScale } from '../../../hooks/useCompactFontScale';
 import { radius } from '../../../styles/metrics';
 import { createThemedStyles } from '../../../styles/theme';
 import { AppointmentBlock } from './AppointmentBlock';
@@ -23,12 +22,9 @@ type Props = {
 };
 
 const BLOCK_GAP = 2;
-/** Below this width, at normal text size, a block uses the smallest type and padding. */
-const MIN_REGULAR_BLOCK_WIDTH = 66;
 
 export function DayColumn({ weekDay: { day, blocks }, scale, nowMs, onOpenAppointment, onCreate }: Props) {
   const styles = useStyles();
-  const fontScale = useCompactFontScale();
   const height = scale.hours.length * scale.hourHeight;
   const nowOffset = getMinuteOffset(scale, getMinuteOfDay(nowMs));
   const isNowVisible = day === toDayKey(nowMs) && nowOffset >= 0 && nowOffset <= height;
@@ -64,7 +60,7 @@ export function DayColumn({ weekDay: { day, blocks }, scale, nowMs, onOpenAppoin
               entry={entry}
               nowMs={nowMs}
               height={frame.height - BLOCK_GAP - 1}
-              isNarrow={scale.dayWidth / columnCount < MIN_REGULAR_BLOCK_WIDTH * fontScale}
+              width={scale.dayWidth / columnCount - BLOCK_GAP}
               onOpen={onOpenAppointment}
             />
           </View>

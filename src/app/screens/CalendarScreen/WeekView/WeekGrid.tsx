@@ -1,19 +1,19 @@
 import { useEffect, useRef, type ComponentRef } from 'react';
-import { RefreshControl, ScrollView, useWindowDimensions, View } from 'react-native';
+import { RefreshControl, ScrollView, View } from 'react-native';
 
 import { getFirstBusyHour, type WeekLayout } from '../../../../entities/appointments/weekLayout';
 import { FLOATING_BUTTON_CLEARANCE } from '../../../components/FloatingButton';
 import { Text } from '../../../components/Text';
-import { useCompactFontScale } from '../../../hooks/useCompactFontScale';
 import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
 import { spacing } from '../../../styles/metrics';
 import { createThemedStyles } from '../../../styles/theme';
 import { MAX_COMPACT_FONT_SCALE } from '../../../styles/typography';
 import { DayColumn } from './DayColumn';
-import { GUTTER_WIDTH, HOUR_HEIGHT, type GridScale } from './gridMetrics';
+import type { GridScale } from './gridMetrics';
 
 type Props = {
   layout: WeekLayout;
+  scale: GridScale;
   nowMs: number;
   onOpenAppointment: (appointmentId: string) => void;
   onCreate: ((start: Date) => void) | undefined;
@@ -21,18 +21,11 @@ type Props = {
 
 const TOP_INSET = spacing.lg;
 
-export function WeekGrid({ layout, nowMs, onOpenAppointment, onCreate }: Props) {
+export function WeekGrid({ layout, scale, nowMs, onOpenAppointment, onCreate }: Props) {
   const styles = useStyles();
   const refreshProps = usePullToRefresh();
-  const fontScale = useCompactFontScale();
-  const gutterWidth = GUTTER_WIDTH * fontScale;
   const { days, startHour, endHour } = layout;
-  const scale: GridScale = {
-    hours: Array.from({ length: endHour - startHour }, (_, index) => startHour + index),
-    startHour,
-    hourHeight: HOUR_HEIGHT * fontScale,
-    dayWidth: (useWindowDimensions().width - gutterWidth) / days.length,
-  };
+  const { gutterWidth, fontScale } = scale;
 
   // An overnight entry extends the grid to midnight; the view still opens where the days begin.
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);

@@ -4,28 +4,27 @@ import type { WeekDay } from '../../../../entities/appointments/weekLayout';
 import { formatLongDate, getDateParts, type DayKey } from '../../../../entities/dates';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
-import { useCompactFontScale } from '../../../hooks/useCompactFontScale';
 import { radius, spacing } from '../../../styles/metrics';
 import { MAX_COMPACT_FONT_SCALE } from '../../../styles/typography';
 import { DayNumber } from '../DayNumber';
 import { AppointmentBlock } from './AppointmentBlock';
-import { GUTTER_WIDTH } from './gridMetrics';
+import type { GridScale } from './gridMetrics';
 
 type Props = {
   days: WeekDay[];
+  scale: GridScale;
   today: DayKey;
   nowMs: number;
   onOpenDay: (day: DayKey) => void;
   onOpenAppointment: (appointmentId: string) => void;
 };
 
-const FULL_DAY_BLOCK_HEIGHT = 36;
+const FULL_DAY_BLOCK_HEIGHT = 38;
 
 /** The day names, each above its entries of 24 hours or more. */
-export function WeekHeader({ days, today, nowMs, onOpenDay, onOpenAppointment }: Props) {
-  const fontScale = useCompactFontScale();
+export function WeekHeader({ days, scale, today, nowMs, onOpenDay, onOpenAppointment }: Props) {
   return (
-    <View style={[styles.header, { paddingLeft: GUTTER_WIDTH * fontScale }]}>
+    <View style={[styles.header, { paddingLeft: scale.gutterWidth }]}>
       {days.map(({ day, fullDayEntries }) => {
         const { shortWeekdayName, dayOfMonth } = getDateParts(day);
         return (
@@ -41,8 +40,8 @@ export function WeekHeader({ days, today, nowMs, onOpenDay, onOpenAppointment }:
                 key={entry.id}
                 entry={entry}
                 nowMs={nowMs}
-                height={FULL_DAY_BLOCK_HEIGHT * fontScale}
-                isNarrow
+                height={FULL_DAY_BLOCK_HEIGHT * scale.fontScale}
+                width={scale.dayWidth}
                 onOpen={onOpenAppointment}
               />
             ))}

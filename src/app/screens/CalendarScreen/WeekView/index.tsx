@@ -1,12 +1,14 @@
 import { useMemo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { layOutWeek } from '../../../../entities/appointments/weekLayout';
 import { addDays, DAYS_PER_WEEK, getWeekStart, type DayKey } from '../../../../entities/dates';
 import { Divider } from '../../../components/Divider';
+import { useCompactFontScale } from '../../../hooks/useCompactFontScale';
 import { SwipeArea } from '../SwipeArea';
 import type { CalendarViewProps } from '../viewProps';
 import { EmptyWeekNotice } from './EmptyWeekNotice';
+import { createGridScale } from './gridMetrics';
 import { WeekGrid } from './WeekGrid';
 import { WeekHeader } from './WeekHeader';
 import { WeekSkeleton } from './WeekSkeleton';
@@ -20,12 +22,14 @@ type Props = CalendarViewProps & {
 export function WeekView({ entries, selection, nowMs, isLoading, onOpenAppointment, onOpenDay, onCreate }: Props) {
   const weekStart = getWeekStart(selection.selectedDay);
   const layout = useMemo(() => layOutWeek(entries, weekStart), [entries, weekStart]);
+  const scale = createGridScale(layout, useWindowDimensions().width, useCompactFontScale());
   const isEmpty = layout.days.every(({ blocks, fullDayEntries }) => blocks.length + fullDayEntries.length === 0);
 
   return (
     <SwipeArea onSwipe={(step) => selection.selectWeek(addDays(weekStart, step * DAYS_PER_WEEK))} style={styles.week}>
       <WeekHeader
         days={layout.days}
+        scale={scale}
         today={selection.today}
         nowMs={nowMs}
         onOpenDay={onOpenDay}
@@ -35,7 +39,13 @@ export function WeekView({ entries, selection, nowMs, isLoading, onOpenAppointme
       {isLoading ? (
         <WeekSkeleton />
       ) : (
-        <WeekGrid layout={layout} nowMs={nowMs} onOpenAppointment={onOpenAppointment} onCreate={onCreate} />
+        <WeekGrid
+          layout={layout}
+          scale={scale}
+          nowMs={nowMs}
+          onOpenAppointment={onOpenAppointment}
+          onCreate={onCreate}
+        />
       )}
       {isEmpty && !isLoading && <EmptyWeekNotice canCreate={onCreate !== undefined} />}
     </SwipeArea>
