@@ -1,5 +1,6 @@
 import type { MeetingClients } from '../../src/clients/meetingClients';
+import { RoomFrame } from './RoomFrame';
 
 export function createMeetingStandIns(): MeetingClients {
-  return {};
+  return { RoomView: RoomFrame };
 }

@@ -1,5 +1,6 @@
 import type { MeetingClients } from '../clients/meetingClients';
+import { RoomWebView } from './RoomWebView';
 
 export function createMeetingClients(): MeetingClients {
-  return {};
+  return { RoomView: RoomWebView };
 }

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from skillyard.core.schemas import SyncedSchema
+from skillyard.core.schemas import RequestSchema, SyncedSchema
 from skillyard.models.meetings import MeetingSourceType, MeetingState
 
 
@@ -12,3 +12,13 @@ class MeetingSchema(SyncedSchema):
     started_by: UUID | None
     started_at: datetime
     state: MeetingState
+
+
+class JoinMeetingRequest(RequestSchema):
+    source_type: MeetingSourceType
+    source_id: UUID
+    audio_only: bool = False
+
+
+class JoinMeetingResponse(MeetingSchema):
+    join_url: str

@@ -1,8 +1,9 @@
+import type { MeetingSource } from '../../../entities/meetings/meeting';
 import { MeetingScreen } from '../../screens/MeetingScreen';
 import { Stack } from '../Stack';
 
 export type MeetingRouteParams = {
-  Meeting: { sourceType: 'appointment' | 'group'; sourceId: string };
+  Meeting: MeetingSource;
 };
 
 export const meetingRoutes = (

@@ -1,0 +1,56 @@
+import { useLayoutEffect, useRef } from 'preact/hooks';
+
+import type { Peer } from '../protocol';
+import type { Tracks } from '../store';
+import { Avatar } from './Avatar';
+import { Icon } from './Icon';
+
+type Props = Partial<Tracks> & {
+  peer: Peer;
+  label: string;
+  isConnecting?: boolean;
+  isMirrored?: boolean;
+  isSpeaking?: boolean;
+};
+
+function useTrack<Element extends HTMLMediaElement>(track: MediaStreamTrack | null | undefined) {
+  const ref = useRef<Element>(null);
+  useLayoutEffect(() => {
+    if (ref.current) ref.current.srcObject = track ? new MediaStream([track]) : null;
+  }, [track]);
+  return ref;
+}
+
+/** Sound has an element of its own, because a video element stays silent until it has a frame. */
+export function Tile({ peer, label, audioTrack, videoTrack, isConnecting, isMirrored, isSpeaking }: Props) {
+  const audioRef = useTrack<HTMLAudioElement>(audioTrack);
+  const videoRef = useTrack<HTMLVideoElement>(peer.cameraOn && !isConnecting ? videoTrack : null);
+
+  return (
+    <li class="tile" aria-label={peer.name} data-speaking={isSpeaking && peer.microphoneOn}>
+      <Avatar peer={peer} />
+      <video
+        ref={videoRef}
+        hidden={!peer.cameraOn || isConnecting}
+        data-mirrored={isMirrored}
+        autoplay
+        playsInline
+        muted
+      />
+      <audio ref={audioRef} autoplay muted={!peer.microphoneOn} />
+      {isConnecting && (
+        <p class="tile-label tile-status">
+          <span class="spinner" />
+          Connecting…
+        </p>
+      )}
+      <p class="tile-label">
+        {!peer.microphoneOn && <Icon name="microphoneOff" label="Muted" />}
+        <span class="truncated">
+          <bdi>{label}</bdi>
+          {peer.isModerator && ' · Moderator'}
+        </span>
+      </p>
+    </li>
+  );
+}
