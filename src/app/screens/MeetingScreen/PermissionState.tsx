@@ -22,7 +22,10 @@ function describeMissingPermissions({ camera, microphone }: GrantedPermissions) 
     return { title: 'Allow the camera', message: 'Skillyard needs your camera so that the others can see you.' };
   }
   if (camera) {
-    return { title: 'Allow the microphone', message: 'Skillyard needs your microphone so that the others can hear you.' };
+    return {
+      title: 'Allow the microphone',
+      message: 'Skillyard needs your microphone so that the others can hear you.',
+    };
   }
   return {
     title: 'Allow the camera and microphone',

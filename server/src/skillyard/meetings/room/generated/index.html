@@ -5,7 +5,7 @@
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <meta name="color-scheme" content="dark" />
     <title>Skillyard meeting</title>
-    <script type="module" crossorigin src="./assets/index-qothCnxj.js"></script>
+    <script type="module" crossorigin src="./assets/index-C_UxOlIk.js"></script>
     <link rel="stylesheet" crossorigin href="./assets/index-BGlXPdTr.css">
   </head>
   <body></body>
