@@ -162,8 +162,18 @@ def upgrade() -> None:
         sa.Column(
             "state", sa.Enum("running", "ended", name="meetingstate", native_enum=False, length=32), nullable=False
         ),
+        sa.Column("last_active_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("roster_revision", sa.Integer(), nullable=False),
         sa.ForeignKeyConstraint(["started_by"], ["users.id"], name=op.f("fk_meetings_started_by"), ondelete="SET NULL"),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_meetings")),
+        sa.UniqueConstraint("room_id", name=op.f("uq_meetings_room_id")),
+    )
+    op.create_index(
+        op.f("ix_meetings_source_id"),
+        "meetings",
+        ["source_id"],
+        unique=True,
+        postgresql_where=sa.text("state = 'running'"),
     )
     op.create_index(op.f("ix_meetings_started_by"), "meetings", ["started_by"], unique=False)
     op.create_table(
@@ -441,6 +451,38 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_image_attachments_holder_id"), "image_attachments", ["holder_id"], unique=False)
     op.create_index(op.f("ix_image_attachments_scope_id"), "image_attachments", ["scope_id"], unique=False)
+    op.create_table(
+        "meeting_bans",
+        sa.Column("meeting_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["meeting_id"], ["meetings.id"], name=op.f("fk_meeting_bans_meeting_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_meeting_bans_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("meeting_id", "user_id", name=op.f("pk_meeting_bans")),
+    )
+    op.create_table(
+        "meeting_peers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("meeting_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("session_id", sa.Uuid(), nullable=True),
+        sa.Column("socket_id", sa.Text(), nullable=True),
+        sa.Column("microphone_on", sa.Boolean(), nullable=False),
+        sa.Column("camera_on", sa.Boolean(), nullable=False),
+        sa.Column("joined_revision", sa.Integer(), nullable=False),
+        sa.Column("last_seen_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["meeting_id"], ["meetings.id"], name=op.f("fk_meeting_peers_meeting_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["session_id"], ["user_sessions.id"], name=op.f("fk_meeting_peers_session_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_meeting_peers_user_id"), ondelete="SET NULL"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_meeting_peers")),
+        sa.UniqueConstraint("socket_id", name=op.f("uq_meeting_peers_socket_id")),
+    )
+    op.create_index(op.f("ix_meeting_peers_meeting_id"), "meeting_peers", ["meeting_id"], unique=False)
     op.create_table(
         "session_sockets",
         sa.Column("socket_id", sa.Text(), nullable=False),
