@@ -1,17 +1,21 @@
 from typing import get_args
 from uuid import UUID
 
-from sqlalchemy import delete, update
+from sqlalchemy import delete, select, update
 
+from skillyard.appointments.erasure import erase_appointment_data
 from skillyard.auth.sessions import revoke_user_sessions
 from skillyard.auth.throttling import AttemptPurpose, clear_attempts
-from skillyard.change_log.changes import record_deletion
+from skillyard.change_log.changes import record_change, record_deletion
 from skillyard.change_log.scopes import EVERYONE_SCOPE_ID, delete_scope
 from skillyard.change_log.transaction import SyncedTransaction
+from skillyard.chat.erasure import erase_chat_data
 from skillyard.images.attachments import detach_images
 from skillyard.images.deletion import delete_user_uploads
 from skillyard.mail.queue import queue_mail
 from skillyard.models.change_log import Collection
+from skillyard.models.meetings import Meeting, MeetingState
+from skillyard.models.notifications import Notification
 from skillyard.models.privacy import DeletionRequest
 from skillyard.models.users import User
 from skillyard.users.administrators import require_other_administrator
@@ -33,15 +37,31 @@ async def erase_user(transaction: SyncedTransaction, *, user_id: UUID, administr
     if administrator.id == user.id:
         administrator = await require_other_administrator(transaction, user_id=user.id)
 
+    await erase_appointment_data(transaction, user_id=user.id)
+    await erase_chat_data(transaction, user_id=user.id)
+    await _record_cleared_references(transaction, user_id=user.id)
     await _erase_account(transaction, user=user)
     queue_mail(transaction, user_id=None, recipient=user.email, subject=CONFIRMATION_SUBJECT, body=CONFIRMATION_BODY)
+
+
+async def _record_cleared_references(transaction: SyncedTransaction, *, user_id: UUID) -> None:
+    """Make other phones reload the notifications and meetings in which the foreign keys are about to clear `user_id`."""
+    statements = {
+        Collection.NOTIFICATIONS: select(Notification.user_id, Notification.id).where(Notification.actor_id == user_id),
+        Collection.MEETINGS: select(Meeting.source_id, Meeting.id).where(
+            Meeting.started_by == user_id, Meeting.state == MeetingState.RUNNING
+        ),
+    }
+    for collection, statement in statements.items():
+        for scope_id, entity_id in await transaction.session.execute(statement):
+            record_change(transaction, collection=collection, scope_id=scope_id, entity_id=entity_id)
 
 
 async def _erase_account(transaction: SyncedTransaction, *, user: User) -> None:
     await revoke_user_sessions(transaction, user_id=user.id)
     for purpose in get_args(AttemptPurpose):
         await clear_attempts(transaction, purpose=purpose, email=user.email)
-    await detach_images(transaction, holder_ids=[user.id])
+    await detach_images(transaction, collection=Collection.PEOPLE, holder_ids=[user.id])
     await delete_user_uploads(transaction, user_id=user.id)
     # The reason for an earlier rejection is about this user.
     await transaction.session.execute(

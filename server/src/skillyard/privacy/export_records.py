@@ -7,7 +7,7 @@ from pydantic.alias_generators import to_camel
 from sqlalchemy import Select, bindparam, select
 
 from skillyard.core.transaction import Transaction
-from skillyard.models.appointments import Appointment, Invitation
+from skillyard.models.appointments import Appointment, HistoryEntry, Invitation, ReminderPreference
 from skillyard.models.auth import UserSession
 from skillyard.models.chat import Conversation, ConversationMember, Message
 from skillyard.models.groups import Group, GroupMember, GroupPost
@@ -47,6 +47,14 @@ STATEMENTS_BY_FILE_NAME: dict[str, Select[*tuple[Any, ...]]] = {
     .join(Invitation)
     .where(Invitation.user_id == USER_ID)
     .order_by(Appointment.start),
+    "reminders": select(ReminderPreference.appointment_id, ReminderPreference.reminder_minutes).where(
+        ReminderPreference.user_id == USER_ID
+    ),
+    "appointment-changes": select(
+        HistoryEntry.appointment_id, HistoryEntry.changed_at, HistoryEntry.before, HistoryEntry.after
+    )
+    .where(HistoryEntry.actor_id == USER_ID)
+    .order_by(HistoryEntry.id),
     "groups": select(Group.id, Group.name, (Group.owner_id == USER_ID).label("is_owner"))
     .join(GroupMember)
     .where(GroupMember.user_id == USER_ID)

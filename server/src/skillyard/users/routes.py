@@ -6,9 +6,8 @@ from uuid import UUID
 from fastapi import APIRouter, Query, UploadFile
 from sqlalchemy import select
 
-from skillyard.auth.dependencies import CurrentUser, CurrentViewer
+from skillyard.auth.dependencies import ClientAddress, CurrentUser, CurrentViewer
 from skillyard.auth.passwords import hash_password
-from skillyard.auth.routes import ClientAddress
 from skillyard.auth.throttling import register_attempt
 from skillyard.change_log.transaction import begin_synced_write
 from skillyard.core.runtime import CurrentRuntime

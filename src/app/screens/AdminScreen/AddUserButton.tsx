@@ -3,13 +3,11 @@ import ImportIcon from '@material-symbols/svg-400/rounded/upload_file.svg';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { ActionSheet } from '../../components/ActionSheet';
 import { IconButton } from '../../components/IconButton';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { OnlineActionSheet } from '../../components/OnlineActionSheet';
 
 export function AddUserButton() {
   const navigation = useNavigation();
-  const isOnline = useIsOnline();
   const [isOpen, setIsOpen] = useState(false);
   const actions = [
     {
@@ -25,17 +23,11 @@ export function AddUserButton() {
       onPress: () => navigation.navigate('RosterImport'),
     },
   ];
-  const offlineProps = { disabled: true, description: 'Needs a connection' };
 
   return (
     <>
       <IconButton icon={AddUserIcon} label="Add users" color="accent" onPress={() => setIsOpen(true)} />
-      <ActionSheet
-        visible={isOpen}
-        title="Add users"
-        actions={isOnline ? actions : actions.map((action) => ({ ...action, ...offlineProps }))}
-        onClose={() => setIsOpen(false)}
-      />
+      <OnlineActionSheet visible={isOpen} title="Add users" actions={actions} onClose={() => setIsOpen(false)} />
     </>
   );
 }

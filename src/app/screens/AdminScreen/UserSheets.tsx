@@ -8,10 +8,10 @@ import { useState } from 'react';
 
 import { getUserStatus, type ManagedUser, ROLE_OPTIONS } from '../../../entities/account/managedUsers';
 import { ROLE_LABELS } from '../../../entities/roles';
-import { ActionSheet, type SheetAction } from '../../components/ActionSheet';
+import type { SheetAction } from '../../components/ActionSheet';
+import { OnlineActionSheet } from '../../components/OnlineActionSheet';
 import { OptionSheet } from '../../components/OptionSheet';
 import { RequestSheet } from '../../components/RequestSheet';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { type UserPrompt, useUserPrompts } from './useUserPrompts';
 
 const NO_PROMPT: UserPrompt = { title: '', message: '', confirmLabel: '', sendRequest: async () => {} };
@@ -21,7 +21,6 @@ type Props = { user: ManagedUser | null; onClose: () => void };
 /** The actions for `user`, and the sheets that they lead to. */
 export function UserSheets({ user, onClose }: Props) {
   const navigation = useNavigation();
-  const isOnline = useIsOnline();
   const prompts = useUserPrompts();
   const [roleSheetUser, setRoleSheetUser] = useState<ManagedUser | null>(null);
   const [prompt, setPrompt] = useState<UserPrompt | null>(null);
@@ -58,13 +57,12 @@ export function UserSheets({ user, onClose }: Props) {
         onPress: () => setPrompt(prompts.createReactivationPrompt(user)),
       },
     ];
-    const offlineProps = { disabled: true, description: 'Needs a connection' };
-    return actions.filter((action) => !!action).map((action) => (isOnline ? action : { ...action, ...offlineProps }));
+    return actions.filter((action) => !!action);
   }
 
   return (
     <>
-      <ActionSheet
+      <OnlineActionSheet
         visible={user !== null}
         title={user?.displayName}
         actions={user ? listActions(user) : []}

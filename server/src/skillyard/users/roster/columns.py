@@ -36,7 +36,11 @@ def parse_header(cells: list[str], *, row_number: int) -> ColumnIndexes | None:
         return None
     for column in indexes:
         if columns.count(column) > 1:
-            raise InvalidInputError(f"row {row_number}: column {column} occurs twice", code="roster_duplicate_column")
+            raise InvalidInputError(
+                f"row {row_number}: column {column} occurs twice",
+                code="roster_duplicate_column",
+                details={"rowNumber": row_number},
+            )
     return indexes
 
 

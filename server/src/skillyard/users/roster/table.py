@@ -78,4 +78,6 @@ def _read_records(lines: list[str], *, delimiter: str, strict: bool) -> Iterator
         for number, cells in enumerate(reader, start=1):
             yield number, [normalize_line(cell.translate(INVISIBLE_CHARACTERS)) for cell in cells]
     except csv.Error as error:
-        raise InvalidInputError(f"row {number + 1}: {error}", code="roster_malformed") from error
+        raise InvalidInputError(
+            f"row {number + 1}: {error}", code="roster_malformed", details={"rowNumber": number + 1}
+        ) from error
