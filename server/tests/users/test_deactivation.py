@@ -1,12 +1,12 @@
 from datetime import timedelta
 
 from sqlalchemy import select
-from tests.support.appointments import create_appointment
 
 from skillyard.appointments.jobs import JOBS as APPOINTMENT_JOBS
 from skillyard.core.transaction import begin_read
 from skillyard.models.notifications import Notification, NotificationKind
 from tests.support.administration import get_person, set_photo, sign_in, update_user
+from tests.support.appointments import build_period, create_appointment
 from tests.support.images import create_image
 
 
@@ -49,8 +49,9 @@ async def test_calendar_feed_stops_working(admin, participant, anonymous_client)
 
 
 async def test_no_reminder_is_created(admin, employee, participant, runtime, clock):
-    times = {"start": "2027-01-11T09:00:00Z", "end": "2027-01-11T10:00:00Z"}
-    await create_appointment(employee, inviteeIds=[participant.id], reminderMinutes=15, **times)
+    await create_appointment(
+        employee, inviteeIds=[participant.id], reminderMinutes=15, **build_period("2027-01-11 10:00")
+    )
     await update_user(admin, participant.id, active=False)
 
     clock.advance(timedelta(minutes=45))

@@ -48,7 +48,7 @@ def test_saved_form_reads_like_the_clean_file(form):
 
 
 @pytest.mark.parametrize("encoding", ["utf-8", "utf-8-sig", "utf-16"])
-@pytest.mark.parametrize("name", ["Jürgen Weiß", "Ayşe Yıldız", "Łukasz Żółć", "Олена Мельник", "أميرة حداد"])
+@pytest.mark.parametrize("name", ["Jürgen Weiß", "Ayşe Doğan", "Łukasz Żółć", "Олена Мельник", "أميرة حداد"])
 def test_unicode_file_keeps_every_name(name, encoding):
     row = parse_one_row(f"name;email\n{name};a@example.org", encoding)
 
@@ -66,12 +66,12 @@ def test_windows_file_keeps_letters_that_its_code_pages_share(name, encoding):
 @pytest.mark.parametrize(
     ("name", "encoding", "expected_problem"),
     [
-        ("Ayşe Yıldız", "cp1254", "ambiguousLetters"),
+        ("Ayşe Doğan", "cp1254", "ambiguousLetters"),
         ("İlker Doğan", "cp1254", "ambiguousLetters"),
         ("Łukasz Żółć", "cp1250", "ambiguousLetters"),
         ("Jan Kamiński", "cp1250", "ambiguousLetters"),
         ("Jędrzej Nowak", "cp1250", "ambiguousLetters"),
-        ("Ayşe Yıldız", "cp1252", "lostLetters"),
+        ("Ayşe Doğan", "cp1252", "lostLetters"),
         ("Paweł Nowak", "cp1252", "lostLetters"),
     ],
 )

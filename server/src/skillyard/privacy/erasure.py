@@ -18,6 +18,7 @@ from skillyard.models.meetings import Meeting, MeetingState
 from skillyard.models.notifications import Notification
 from skillyard.models.privacy import DeletionRequest
 from skillyard.models.users import User
+from skillyard.news.erasure import erase_user_drafts
 from skillyard.users.administrators import require_other_administrator
 from skillyard.users.updates import lock_user
 
@@ -39,13 +40,14 @@ async def erase_user(transaction: SyncedTransaction, *, user_id: UUID, administr
 
     await erase_appointment_data(transaction, user_id=user.id)
     await erase_chat_data(transaction, user_id=user.id)
+    await erase_user_drafts(transaction, user_id=user.id)
     await _record_cleared_references(transaction, user_id=user.id)
     await _erase_account(transaction, user=user)
     queue_mail(transaction, user_id=None, recipient=user.email, subject=CONFIRMATION_SUBJECT, body=CONFIRMATION_BODY)
 
 
 async def _record_cleared_references(transaction: SyncedTransaction, *, user_id: UUID) -> None:
-    """Make other phones reload the notifications and meetings in which the foreign keys are about to clear `user_id`."""
+    """Make phones reload the notifications and meetings whose reference to `user_id` is about to be cleared."""
     statements = {
         Collection.NOTIFICATIONS: select(Notification.user_id, Notification.id).where(Notification.actor_id == user_id),
         Collection.MEETINGS: select(Meeting.source_id, Meeting.id).where(

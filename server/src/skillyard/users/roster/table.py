@@ -6,7 +6,7 @@ from collections.abc import Iterator
 from dataclasses import dataclass
 from itertools import islice
 
-from charset_normalizer import from_bytes
+from ftfy import guess_bytes
 
 from skillyard.core.errors import InvalidInputError, TooLargeError
 from skillyard.users.roster.columns import Column, ColumnIndexes, parse_header
@@ -16,8 +16,6 @@ MAX_ROW_COUNT = 5000
 MAX_LINE_COUNT = 100_000  # Blank rows included.
 MAX_HEADER_ROW_NUMBER = 50
 DELIMITERS = ",;\t|"
-WINDOWS_ENCODING = "cp1252"
-ENCODINGS = ["utf_8", "utf_16", WINDOWS_ENCODING]
 INVISIBLE_CHARACTERS = dict.fromkeys(map(ord, "\u00ad\u200b\u200e\u200f\u2060\ufeff"))
 
 
@@ -35,11 +33,13 @@ class Table:
 
 
 def read_table(content: bytes) -> Table:
-    # A threshold of 1 stops the library from refusing short files in which it finds many accents.
-    decoded = from_bytes(content, cp_isolation=ENCODINGS, threshold=1, preemptive_behaviour=False).best()
-    if decoded is None or "\0" in str(decoded):
-        raise InvalidInputError("file is not text in UTF-8, UTF-16 or Windows-1252", code="roster_not_text")
-    lines = list(islice(io.StringIO(str(decoded), newline=""), MAX_LINE_COUNT + 1))
+    try:
+        text, encoding = guess_bytes(content)
+    except UnicodeDecodeError as error:
+        raise InvalidInputError(f"file is not valid {error.encoding}", code="roster_not_text") from error
+    if "\0" in text:
+        raise InvalidInputError("file is binary, such as an .xlsx workbook", code="roster_not_text")
+    lines = list(islice(io.StringIO(text.translate(INVISIBLE_CHARACTERS), newline=""), MAX_LINE_COUNT + 1))
     if len(lines) > MAX_LINE_COUNT:
         raise TooLargeError(f"file has more than {MAX_LINE_COUNT} lines", code="roster_too_many_rows")
 
@@ -48,7 +48,7 @@ def read_table(content: bytes) -> Table:
         raise InvalidInputError("file has no rows below its header", code="roster_empty")
     if len(rows) > MAX_ROW_COUNT:
         raise TooLargeError(f"file has more than {MAX_ROW_COUNT} rows", code="roster_too_many_rows")
-    return Table(rows, is_unicode=decoded.encoding != WINDOWS_ENCODING)
+    return Table(rows, is_unicode=encoding.startswith("utf"))
 
 
 def _read_rows(lines: list[str]) -> Iterator[TableRow]:
@@ -76,7 +76,7 @@ def _read_records(lines: list[str], *, delimiter: str, strict: bool) -> Iterator
     number = 0
     try:
         for number, cells in enumerate(reader, start=1):
-            yield number, [normalize_line(cell.translate(INVISIBLE_CHARACTERS)) for cell in cells]
+            yield number, [normalize_line(cell) for cell in cells]
     except csv.Error as error:
         raise InvalidInputError(
             f"row {number + 1}: {error}", code="roster_malformed", details={"rowNumber": number + 1}
