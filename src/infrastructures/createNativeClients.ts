@@ -1,4 +1,3 @@
-import notifee from '@notifee/react-native';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import Clipboard from '@react-native-clipboard/clipboard';
 import { AppState, Linking } from 'react-native';
@@ -22,7 +21,7 @@ export function createNativeClients(apiUrl: string): Clients {
     server,
     storage: createAsyncStorage('skillyard'),
     tokenStorage: keychainTokenStorage,
-    pushGateway: createNotifeePushGateway(notifee),
+    pushGateway: createNotifeePushGateway(),
     appState: {
       isActive: () => AppState.currentState === 'active',
       subscribe: (listener) => {

@@ -1,5 +1,4 @@
-import type Notifee from '@notifee/react-native';
-import {
+import notifee, {
   AlarmType,
   AndroidNotificationSetting,
   AuthorizationStatus,
@@ -36,7 +35,7 @@ function toPushMessage({ type, detail }: Event): PushMessage | null {
 }
 
 /** Shows notices as local notifications. No push vendor is involved: the app itself receives them from the server. */
-export function createNotifeePushGateway(notifee: typeof Notifee): PushGateway {
+export function createNotifeePushGateway(): PushGateway {
   const platform = Platform.OS === 'ios' ? 'ios' : 'android';
 
   return {

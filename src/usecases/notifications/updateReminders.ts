@@ -6,10 +6,9 @@ import { getSnapshot, type Session } from '../session/session';
 /** Makes the operating system's triggers match the cache and the queue, and displays the reminders that are due. */
 export async function updateReminders(
   session: Session,
-  options: { hasPermission: boolean; isLaunch: boolean },
+  options: { hasPermission: boolean; isExact: boolean; isLaunch: boolean },
 ): Promise<void> {
   const { pushGateway } = session.clients;
-  const isExact = await pushGateway.canScheduleExactTriggers();
   const pendingTriggers = await pushGateway.listTriggers();
   const snapshot = getSnapshot(session);
 
@@ -18,7 +17,7 @@ export async function updateReminders(
     pendingTriggers,
     log: session.notificationLog.store.getState().reminders,
     sentIds: new Set([...snapshot.collections.notifications.values()].map(({ key }) => key)),
-    isExact,
+    isExact: options.isExact,
     isLaunch: options.isLaunch,
     now: snapshot.now,
   });

@@ -19,6 +19,8 @@ async function startSession(root: Root, credentials: Credentials): Promise<Sessi
 
 export async function signIn(root: Root, body: { email: string; password: string }): Promise<void> {
   const credentials = await getData(root.publicApi.POST('/auth/login', { body }));
+  // Completes an earlier sign-out that was interrupted.
+  await root.clients.pushGateway.cancelAllNotices();
   await removeOtherUsersData(root.clients.storage, credentials.user.id);
   await saveCredentials(root.clients, credentials);
   const session = await startSession(root, credentials);

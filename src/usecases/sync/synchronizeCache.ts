@@ -3,11 +3,15 @@ import { ApiError, hasStatus } from '../../entities/apiError';
 import { logError } from '../../entities/logError';
 import type { Session } from '../session/session';
 
-async function pullPages({ api, cache }: Session, cursor: string | null): Promise<void> {
+async function pullPages(session: Session, cursor: string | null): Promise<void> {
+  const { api, cache } = session;
   let since = cursor;
   let hasMore = true;
   while (hasMore) {
+    const { collections } = cache.store.getState();
     const page = await getData(api.GET('/sync', { params: { query: { since: since ?? undefined } } }));
+    // The page may overwrite or purge a newer entity that an event or a response cached while it was in flight.
+    if (cache.store.getState().collections !== collections) void session.synchronize();
     await cache.applyPage(page, since);
     since = page.cursor;
     hasMore = page.hasMore;

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
 
 import { ErrorState } from '../../components/ErrorState';
@@ -7,10 +8,14 @@ import { useRoot } from '../../contexts/RootContext';
 /** Replaces the app after a rendering error. */
 export function RecoveryScreen({ resetErrorBoundary }: FallbackProps) {
   const { authentication, navigation } = useRoot();
+  const [isRecovering, setIsRecovering] = useState(false);
 
-  function recover(): void {
+  async function recover(): Promise<void> {
+    const { session } = authentication.getState();
+    setIsRecovering(true);
     // A damaged entity in the cache would cause the same error again.
-    authentication.getState().session?.cache.resetCursor();
+    session?.cache.resetCursor();
+    await session?.synchronize();
     navigation.setState({ pendingLink: null });
     resetErrorBoundary();
   }
@@ -20,7 +25,8 @@ export function RecoveryScreen({ resetErrorBoundary }: FallbackProps) {
       <ErrorState
         title="Something went wrong"
         message="Your appointments and unsent messages are safe."
-        onRetry={recover}
+        retrying={isRecovering}
+        onRetry={() => void recover()}
       />
     </Screen>
   );
