@@ -16,7 +16,8 @@ def register_socket_events(runtime: Runtime) -> None:
         try:
             message = await _receive_message(runtime, socket_id=socket_id, payload=payload)
         except ApplicationError as error:
-            return AcknowledgementSchema(error=RefusalSchema.model_validate(error)).model_dump(mode="json")
+            refusal = RefusalSchema(code=error.code, message=error.message, status=error.status)
+            return AcknowledgementSchema(error=refusal).model_dump(mode="json")
         return AcknowledgementSchema(message=message).model_dump(mode="json")
 
     runtime.socket_server.on("message:send", acknowledge_message)
