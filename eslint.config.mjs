@@ -55,7 +55,7 @@ const nativeIoPackages = [
 ];
 
 export default defineConfig(
-  globalIgnores(['android', 'ios', 'output', 'vendor', 'src/generated', 'server/.venv', 'server/var', '**/dist']),
+  globalIgnores(['android', 'ios', 'output', 'vendor', 'src/generated', 'server', '**/dist']),
   js.configs.recommended,
   typescript.configs.strict,
   {
@@ -71,7 +71,7 @@ export default defineConfig(
     },
   },
   {
-    files: ['{src,dev,test}/**'],
+    files: ['{src,dev,room,test}/**'],
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
   },
   {
@@ -92,9 +92,5 @@ export default defineConfig(
     files: ['*.config.js'],
     languageOptions: { globals: globals.node },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
-  },
-  {
-    files: ['server/**/*.js'],
-    languageOptions: { globals: globals.browser },
   },
 );

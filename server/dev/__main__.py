@@ -12,6 +12,7 @@ from starlette.middleware.cors import CORSMiddleware
 
 from dev.databases import create_database_if_missing
 from dev.mailbox import Mailbox
+from dev.room_framing import RoomFramingMiddleware
 from dev.routes import create_dev_router
 from dev.seed import seed_empty_database
 from dev.settings import load_dev_settings
@@ -43,6 +44,7 @@ def run_dev_server(*, empty: bool = typer.Option(False, help="Skip the seed data
     application.api.add_middleware(
         CORSMiddleware, allow_origin_regex=LOOPBACK_ORIGIN_PATTERN, allow_methods=["*"], allow_headers=["*"]
     )
+    application.api.add_middleware(RoomFramingMiddleware)
     configure_dev_logging()
     create_http_server(application.asgi_app, settings).run()
 
