@@ -56,3 +56,9 @@ async def test_unreachable_database_gives_one_line(run_command):
     result = await run_command(["migrate"], DATABASE_URL=f"postgresql://127.0.0.1:{find_free_port()}/skillyard")
 
     assert (result.exit_code, len(result.stderr.splitlines())) == (1, 1)
+
+
+async def test_serve_refuses_a_turn_server_without_its_secret(run_command):
+    result = await run_command(["serve"], TURN_URL="turn:127.0.0.1:3478")
+
+    assert (result.exit_code, "TURN_SECRET must be set" in result.stderr) == (1, True)

@@ -95,7 +95,8 @@ def report_errors() -> Iterator[None]:
     try:
         yield
     except ValidationError as error:
-        exit_with_error("\n".join(f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()))
+        problems = [[*(str(name).upper() for name in problem["loc"]), problem["msg"]] for problem in error.errors()]
+        exit_with_error("\n".join(": ".join(problem) for problem in problems))
     except ApplicationError as error:
         exit_with_error(error.message)
     except DBAPIError as error:

@@ -1,8 +1,8 @@
 from pathlib import Path
-from typing import Annotated, Literal
+from typing import Annotated, Literal, Self
 from zoneinfo import ZoneInfo
 
-from pydantic import AfterValidator, EmailStr, Field, SecretStr
+from pydantic import AfterValidator, EmailStr, Field, SecretStr, model_validator
 from pydantic_settings import BaseSettings
 
 BaseUrl = Annotated[str, Field(pattern=r"^https?://[^\s/]+"), AfterValidator(lambda url: url.rstrip("/"))]
@@ -33,5 +33,13 @@ class Settings(DatabaseSettings):
 
     bigbluebutton_url: BaseUrl | None = None
     bigbluebutton_secret: SecretStr | None = None
-    turn_url: str | None = None
+    turn_url: str | None = Field(None, pattern=r"^turns?:[^\s,]+(,\s*turns?:[^\s,]+)*$")
     turn_secret: SecretStr | None = None
+
+    @model_validator(mode="after")
+    def require_secret_with_url(self) -> Self:
+        if bool(self.bigbluebutton_url) != bool(self.bigbluebutton_secret):
+            raise ValueError("BIGBLUEBUTTON_URL and BIGBLUEBUTTON_SECRET must be set together")
+        if bool(self.turn_url) != bool(self.turn_secret):
+            raise ValueError("TURN_URL and TURN_SECRET must be set together")
+        return self
