@@ -3,7 +3,8 @@ import { CalendarLinkScreen } from '../../screens/CalendarLinkScreen';
 import { Stack } from '../Stack';
 
 export type AppointmentEditorRouteParams = {
-  AppointmentEditor: { appointmentId?: string; start?: string } | undefined;
+  /** One of: the appointment to edit, the one to copy, or a new one's `start` (ISO 8601) or `day` (YYYY-MM-DD). */
+  AppointmentEditor: { appointmentId?: string; duplicateOfId?: string; start?: string; day?: string } | undefined;
   CalendarLink: undefined;
 };
 
