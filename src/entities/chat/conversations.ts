@@ -4,8 +4,6 @@ import type { Snapshot } from '../snapshot';
 import { buildThread, type Thread } from '../threads/thread';
 import { filterWrites } from '../writes';
 
-export const MAX_TITLE_LENGTH = 60;
-
 export type Conversation = Entity<'conversations'>;
 
 export type Message = Entity<'messages'>;
@@ -44,11 +42,6 @@ export function buildChat(snapshot: Snapshot, conversation: Conversation): Chat 
 
 export function listChats(snapshot: Snapshot): Chat[] {
   return [...snapshot.collections.conversations.values()].map((conversation) => buildChat(snapshot, conversation));
-}
-
-/** `message:new` does not update `lastMessageAt`, so the latest entry takes precedence. */
-export function getActivityTime({ conversation, thread }: Chat): number {
-  return Date.parse(thread.entries.at(-1)?.createdAt ?? conversation.lastMessageAt);
 }
 
 export function findDirectConversation(

@@ -17,3 +17,18 @@ export function getDeliveryStatus(conversation: Conversation, entry: ThreadEntry
   if (readerCount === 0) return 'sent';
   return readerCount < conversation.memberIds.length - 1 ? 'readBySome' : 'readByAll';
 }
+
+export function formatDeliveryStatus(conversation: Conversation, entry: ThreadEntry): string {
+  switch (getDeliveryStatus(conversation, entry)) {
+    case 'failed':
+      return 'Not sent';
+    case 'pending':
+      return 'Pending';
+    case 'sent':
+      return 'Sent';
+    case 'readBySome':
+      return `Read by ${listReaderIds(conversation, entry).length}`;
+    case 'readByAll':
+      return conversation.title === null ? 'Read' : 'Read by all';
+  }
+}
