@@ -1,4 +1,11 @@
-import type { Appointment, Invitation, InvitationResponse } from '../../../src/entities/appointments/appointment';
+import type {
+  Appointment,
+  HistoryEntry,
+  Invitation,
+  InvitationResponse,
+} from '../../../src/entities/appointments/appointment';
+import { type CalendarEntry, createCalendarEntries } from '../../../src/entities/appointments/calendarEntries';
+import type { AppointmentFields } from '../../../src/entities/appointments/writes';
 import { createId } from '../../../src/entities/ids';
 
 /** Times without an offset are in the tests' time zone, Europe/Berlin. */
@@ -46,4 +53,33 @@ export function buildSeries(days: string[], overrides: Partial<Appointment> = {}
       ...overrides,
     }),
   );
+}
+
+/** Builds the calendar entries that `userId` sees for one appointment per element of `overrides`. */
+export function buildEntries(overrides: Partial<Appointment>[], userId = createId()): CalendarEntry[] {
+  return createCalendarEntries(overrides.map(buildAppointment), userId);
+}
+
+export function buildAppointmentFields(overrides: Partial<AppointmentFields> = {}): AppointmentFields {
+  const { title, start, end, location, online, description, reminderMinutes, groupId, series } = buildAppointment();
+  return {
+    title,
+    start,
+    end,
+    location,
+    online,
+    description,
+    reminderMinutes,
+    groupId,
+    series,
+    inviteeIds: [],
+    ...overrides,
+  };
+}
+
+/** Builds the entry for applying `changes` to the default appointment. */
+export function buildHistoryEntry(changes: Partial<HistoryEntry['after']>, actorId = createId()): HistoryEntry {
+  const { title, start, end, location, online } = buildAppointment();
+  const before = { title, start, end, location, online, cancelled: false };
+  return { actorId, changedAt: '2027-01-12T08:12', before, after: { ...before, ...changes } };
 }
