@@ -41,7 +41,7 @@ test('a password reset signs this phone in and the other phone out', async ({ op
   await expect.poll(() => listMails(user.email)).toHaveLength(1);
   const [mail] = await listMails(user.email);
 
-  await page.getByLabel('Code').fill(mail?.body.match(/\b[A-Z\d]{4}-?[A-Z\d]{4}\b/)?.[0] ?? '');
+  await page.getByLabel('Code', { exact: true }).fill(mail?.body.match(/\b[A-Z\d]{4}-?[A-Z\d]{4}\b/)?.[0] ?? '');
   await page.getByLabel('New password').fill('a new long password');
   await page.getByRole('button', { name: 'Set password' }).click();
 

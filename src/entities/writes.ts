@@ -1,13 +1,11 @@
 import type { ApiFailure } from './apiError';
-import type { AppointmentEditorWrite } from './appointmentEditor/writes';
 import type { AppointmentWrite } from './appointments/writes';
 import type { ChatWrite } from './chat/writes';
 import type { GroupWrite } from './groups/writes';
-import type { NewsWrite } from './news/writes';
 import type { NotificationWrite } from './notifications/writes';
 
 /** A change that waits in the write queue until the server has it. Every kind is plain JSON and safe to send twice. */
-export type Write = AppointmentEditorWrite | AppointmentWrite | ChatWrite | GroupWrite | NewsWrite | NotificationWrite;
+export type Write = AppointmentWrite | ChatWrite | GroupWrite | NotificationWrite;
 
 export type WriteKind = Write['kind'];
 

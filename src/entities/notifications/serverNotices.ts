@@ -1,5 +1,4 @@
 import { type Appointment, getResponse } from '../appointments/appointment';
-import { MINUTE_MS } from '../dates';
 import type { Snapshot } from '../snapshot';
 import type { Notice, Notification } from './notice';
 import {
@@ -8,8 +7,6 @@ import {
   listNotifications,
   listUnreadNotifications,
 } from './notifications';
-
-const MAX_MEETING_NOTICE_AGE_MS = 60 * MINUTE_MS;
 
 /** Two changes both stay, because one may concern the time and the other the place. */
 function isSuperseded(notification: Notification, newerNotifications: Notification[]): boolean {
@@ -24,8 +21,8 @@ function isSuperseded(notification: Notification, newerNotifications: Notificati
   );
 }
 
-function isExpired({ kind, createdAt }: Notification, appointment: Appointment | undefined, now: number): boolean {
-  if (kind === 'meeting') return now - Date.parse(createdAt) > MAX_MEETING_NOTICE_AGE_MS;
+function isExpired({ kind }: Notification, appointment: Appointment | undefined, now: number): boolean {
+  if (!APPOINTMENT_UPDATE_KINDS.includes(kind)) return false;
   // A notice about an occurrence may also concern the later ones.
   return appointment?.seriesId === null && Date.parse(appointment.end) <= now;
 }

@@ -1,18 +1,14 @@
 import type { Write } from '../../entities/writes';
-import { appointmentEditorWriteSenders } from '../appointmentEditor/writeSenders';
 import { appointmentWriteSenders } from '../appointments/writeSenders';
 import { chatWriteSenders } from '../chat/writeSenders';
 import { groupWriteSenders } from '../groups/writeSenders';
-import { newsWriteSenders } from '../news/writeSenders';
 import { notificationWriteSenders } from '../notifications/writeSenders';
 import type { WriteSender, WriteSenders } from './writeSender';
 
 const SENDERS_BY_KIND: WriteSenders<Write> = {
-  ...appointmentEditorWriteSenders,
   ...appointmentWriteSenders,
   ...chatWriteSenders,
   ...groupWriteSenders,
-  ...newsWriteSenders,
   ...notificationWriteSenders,
 };
 

@@ -1,4 +1,0 @@
-import type { AppointmentEditorWrite } from '../../entities/appointmentEditor/writes';
-import type { WriteSenders } from '../queue/writeSender';
-
-export const appointmentEditorWriteSenders: WriteSenders<AppointmentEditorWrite> = {};

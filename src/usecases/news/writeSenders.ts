@@ -1,4 +1,0 @@
-import type { NewsWrite } from '../../entities/news/writes';
-import type { WriteSenders } from '../queue/writeSender';
-
-export const newsWriteSenders: WriteSenders<NewsWrite> = {};
