@@ -1,3 +1,6 @@
 import type { Snapshot } from '../snapshot';
+import { listUnreadPosts } from './posts';
 
-export const countNewsBadge: (snapshot: Snapshot) => number = () => 0;
+export function countNewsBadge(snapshot: Snapshot): number {
+  return listUnreadPosts(snapshot).length;
+}

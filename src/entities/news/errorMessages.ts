@@ -1,1 +1,4 @@
-export const newsErrorMessages: Record<string, string> = {};
+export const newsErrorMessages: Record<string, string> = {
+  menu_exists: 'This week already has a published menu',
+  post_changed: 'This post was changed in the meantime',
+};

@@ -1,8 +1,15 @@
+import type { IsoWeek } from '../../../entities/news/menus';
+import type { Post } from '../../../entities/news/posts';
 import { PostDetailScreen } from '../../screens/PostDetailScreen';
+import { PostDraftsScreen } from '../../screens/PostDraftsScreen';
+import { PostEditorScreen } from '../../screens/PostEditorScreen';
 import { Stack } from '../Stack';
 
 export type NewsRouteParams = {
   PostDetail: { postId: string };
+  PostDrafts: undefined;
+  /** `post` is edited as given, so a change by another editor never resets the form. `menuWeek` starts a menu. */
+  PostEditor: { post?: Post; menuWeek?: IsoWeek } | undefined;
 };
 
 export const newsLinkPaths = { PostDetail: 'posts/:postId' };
@@ -10,5 +17,7 @@ export const newsLinkPaths = { PostDetail: 'posts/:postId' };
 export const newsRoutes = (
   <Stack.Group>
     <Stack.Screen name="PostDetail" component={PostDetailScreen} />
+    <Stack.Screen name="PostDrafts" component={PostDraftsScreen} />
+    <Stack.Screen name="PostEditor" component={PostEditorScreen} />
   </Stack.Group>
 );

@@ -1,5 +1,52 @@
+import DraftsIcon from '@material-symbols/svg-400/rounded/edit_note.svg';
+import { useNavigation } from '@react-navigation/native';
+
+import { Button } from '../../components/Button';
+import { ConnectedOfflineBanner } from '../../components/ConnectedOfflineBanner';
+import { ErrorState } from '../../components/ErrorState';
+import { FloatingButton } from '../../components/FloatingButton';
+import { LargeTitleHeader } from '../../components/LargeTitleHeader';
 import { Screen } from '../../components/Screen';
+import { useHasSynced } from '../../hooks/useCache';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { Feed } from './Feed';
+import { FeedSkeleton } from './FeedSkeleton';
+
+function FirstLoad() {
+  const { refreshing, onRefresh } = usePullToRefresh();
+  const isOnline = useIsOnline();
+  if (isOnline) return <FeedSkeleton />;
+  return (
+    <ErrorState title="Could not load the news" message="No connection" onRetry={onRefresh} retrying={refreshing} />
+  );
+}
 
 export function NewsScreen() {
-  return <Screen>{null}</Screen>;
+  const navigation = useNavigation();
+  const hasSynced = useHasSynced();
+  const isEditor = useCurrentUser().role === 'editor';
+
+  return (
+    <Screen hasTabBar>
+      <LargeTitleHeader
+        title="News"
+        actions={
+          isEditor && (
+            <Button
+              compact
+              variant="tonal"
+              icon={DraftsIcon}
+              label="Drafts"
+              onPress={() => navigation.navigate('PostDrafts')}
+            />
+          )
+        }
+      />
+      <ConnectedOfflineBanner />
+      {hasSynced ? <Feed isEditor={isEditor} /> : <FirstLoad />}
+      {isEditor && <FloatingButton label="New post" onPress={() => navigation.navigate('PostEditor')} />}
+    </Screen>
+  );
 }
