@@ -5,13 +5,12 @@ import UnpublishIcon from '@material-symbols/svg-400/rounded/visibility_off.svg'
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { getErrorMessage } from '../../../entities/errorMessages';
 import { toIsoWeek } from '../../../entities/news/menus';
 import { toPostForm } from '../../../entities/news/postForm';
 import type { Post } from '../../../entities/news/posts';
 import { ActionSheet, type SheetAction } from '../../components/ActionSheet';
-import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 import { IconButton } from '../../components/IconButton';
+import { RequestSheet } from '../../components/RequestSheet';
 import { useToast } from '../../components/Toast';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useDeletePost, useSavePost } from '../../queries/posts';
@@ -25,25 +24,16 @@ export function EditorActions({ post }: Props) {
   const unpublishing = useSavePost();
   const deletion = useDeletePost();
   const [openSheet, setOpenSheet] = useState<'actions' | 'unpublish' | 'delete'>();
+  const closeSheet = (): void => setOpenSheet(undefined);
 
-  function closeSheet(): void {
-    setOpenSheet(undefined);
-    unpublishing.reset();
-    deletion.reset();
+  function unpublishPost(): Promise<Post> {
+    return unpublishing.mutateAsync({ form: { ...toPostForm(post, toIsoWeek(Date.now())), published: false } });
   }
 
-  function unpublishPost(): void {
-    const form = { ...toPostForm(post, toIsoWeek(Date.now())), published: false };
-    unpublishing.mutate({ form }, { onSuccess: closeSheet });
-  }
-
-  function deletePost(): void {
-    deletion.mutate(post.id, {
-      onSuccess: () => {
-        navigation.goBack();
-        showToast('Post deleted');
-      },
-    });
+  async function deletePost(): Promise<void> {
+    await deletion.mutateAsync(post.id);
+    navigation.goBack();
+    showToast('Post deleted');
   }
 
   const availability = isOnline ? {} : { disabled: true, description: 'Needs a connection' };
@@ -69,25 +59,21 @@ export function EditorActions({ post }: Props) {
         actions={actions.map((action) => ({ ...action, ...availability }))}
         onClose={closeSheet}
       />
-      <ConfirmationSheet
+      <RequestSheet
         visible={openSheet === 'unpublish'}
         title="Unpublish this post?"
         message="It disappears from everyone’s phone and stays in the drafts."
         confirmLabel="Unpublish"
-        submitting={unpublishing.isPending}
-        error={unpublishing.error ? getErrorMessage(unpublishing.error) : undefined}
-        onConfirm={unpublishPost}
+        sendRequest={unpublishPost}
         onClose={closeSheet}
       />
-      <ConfirmationSheet
+      <RequestSheet
         destructive
         visible={openSheet === 'delete'}
         title="Delete this post?"
         message="The post and its images are deleted for everyone. This cannot be undone."
         confirmLabel="Delete post"
-        submitting={deletion.isPending}
-        error={deletion.error ? getErrorMessage(deletion.error) : undefined}
-        onConfirm={deletePost}
+        sendRequest={deletePost}
         onClose={closeSheet}
       />
     </>
