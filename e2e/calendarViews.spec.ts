@@ -24,7 +24,7 @@ test.beforeEach(async ({ openPhone }) => {
   await planAppointment(employee, tuesday, '10:00-11:30', { title: 'CAD practice', location: 'Room B 114' });
   phone = await openPhone(employee);
   await relaunchAt(phone, getInstant(monday, '09:00'));
-  await expect(phone.page.getByText('Next, tomorrow at 10:00')).toBeVisible();
+  await expect(phone.page.getByText('Next, tomorrow')).toBeVisible();
 });
 
 test('a swipe shows the next month, and "Today" returns', async () => {

@@ -131,10 +131,14 @@ export function formatTimestamp(date: DateInput, now: DateInput): string {
   return moment(date).isSame(now, 'day') ? formatTime(date) : formatRelativeDay(date, now);
 }
 
-/** For use inside a sentence: "today at 08:12", "on Monday at 08:00", "on 4 Jan at 08:00". */
+/** For use inside a sentence: "today", "on Monday", "on 4 Jan". */
+export function formatDayPhrase(date: DateInput, now: DateInput): string {
+  return getNearDayName(date, now)?.toLowerCase() ?? `on ${formatRelativeDay(date, now)}`;
+}
+
+/** For use inside a sentence: "today at 08:12", "on Monday at 08:00". */
 export function formatDayAndTime(date: DateInput, now: DateInput): string {
-  const day = getNearDayName(date, now)?.toLowerCase() ?? `on ${formatRelativeDay(date, now)}`;
-  return `${day} at ${formatTime(date)}`;
+  return `${formatDayPhrase(date, now)} at ${formatTime(date)}`;
 }
 
 /** The separate words of a date, for calendar headers and cells. */

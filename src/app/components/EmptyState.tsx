@@ -7,7 +7,7 @@ import { Illustration, type IllustrationName } from './Illustration';
 import { Text } from './Text';
 
 type Props = {
-  illustration: IllustrationName;
+  illustration?: IllustrationName;
   title: string;
   message?: string;
   action?: ComponentProps<typeof Button>;
@@ -17,8 +17,8 @@ type Props = {
 
 export function EmptyState({ illustration, title, message, action, inline = false }: Props) {
   const content = (
-    <View style={styles.content}>
-      <Illustration name={illustration} />
+    <View style={[styles.content, !illustration && styles.textOnly]}>
+      {illustration && <Illustration name={illustration} />}
       <Text role="heading" variant="headline" align="center" style={styles.title}>
         {title}
       </Text>
@@ -43,6 +43,7 @@ export function EmptyState({ illustration, title, message, action, inline = fals
 const styles = StyleSheet.create({
   filling: { flexGrow: 1, paddingBottom: 56 },
   content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xs, padding: spacing.xxxl },
+  textOnly: { paddingVertical: spacing.xs },
   title: { marginTop: spacing.sm },
   action: { marginTop: spacing.lg, paddingHorizontal: spacing.xxl },
 });

@@ -61,12 +61,13 @@ export function NoticeBanner({
     <View role={isAlert ? 'alert' : undefined} style={[styles.banner, { backgroundColor: colors[background] }, style]}>
       <Icon source={icon} size={20} color={foreground} />
       <View style={styles.texts}>
-        {!!title && (
-          <Text variant="secondary" weight="semibold" color={foreground}>
-            {title}
+        <View style={styles.firstLine}>
+          <Text variant="secondary" weight={title ? 'semibold' : 'regular'} color={foreground} style={styles.firstText}>
+            {title || message}
           </Text>
-        )}
-        {!!message && (
+          {trailingAction && !isLargeText && renderLink(trailingAction)}
+        </View>
+        {!!title && !!message && (
           <Text variant="secondary" color={foreground}>
             {message}
           </Text>
@@ -74,7 +75,6 @@ export function NoticeBanner({
         {children}
         {bottomActions.length > 0 && <View style={styles.actions}>{bottomActions.map(renderLink)}</View>}
       </View>
-      {trailingAction && !isLargeText && renderLink(trailingAction)}
     </View>
   );
 }
@@ -89,6 +89,8 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   texts: { flex: 1, gap: 2 },
+  firstLine: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+  firstText: { flex: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xxl, marginTop: 6 },
   link: { textDecorationLine: 'underline' },
 });

@@ -38,6 +38,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     columnGap: 6,
+    marginBottom: spacing.xs,
     paddingHorizontal: spacing.md,
     paddingVertical: 7,
     backgroundColor: colors.track,

@@ -17,7 +17,7 @@ const PALETTE = {
 export type SwatchName = keyof typeof PALETTE;
 
 const SWATCH_NAMES = Object.keys(PALETTE) as SwatchName[];
-const HASH_MULTIPLIER = 131;
+const HASH_MULTIPLIER = 21_769;
 const HASH_MODULUS = 1_000_003;
 
 export function getNamedSwatch(name: SwatchName, scheme: ColorScheme): Swatch {

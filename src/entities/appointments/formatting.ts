@@ -1,7 +1,7 @@
 import {
   countDaysBetween,
   formatDayAndMonth,
-  formatDayAndTime,
+  formatDayPhrase,
   formatDuration,
   formatLongDate,
   formatShortDate,
@@ -19,7 +19,7 @@ import type { TimeSpan } from './calendarEntries';
 
 type Period = Pick<Appointment, 'start' | 'end'>;
 
-/** Beyond this, the card names the start time instead of counting down. */
+/** Beyond this, the card names the day instead of counting down. */
 const MAX_COUNTDOWN_MINUTES = 180;
 const WORKING_WEEKDAYS = [1, 2, 3, 4, 5];
 
@@ -67,11 +67,11 @@ export function formatSeries({ intervalWeeks, weekdays, until }: Series, now: Da
   return `${intervalWeeks === 1 ? 'Every' : 'Every other'} ${days} until ${formatDayAndMonth(until, now)}`;
 }
 
-/** "Now", "Next, in 19 min" or "Next, tomorrow at 08:00" */
+/** "Now", "Next, in 19 min" or "Next, tomorrow" */
 export function formatCountdown({ startMs }: TimeSpan, nowMs: number): string {
   const minuteCount = Math.ceil((startMs - nowMs) / MINUTE_MS);
   if (minuteCount <= 0) return 'Now';
   return minuteCount <= MAX_COUNTDOWN_MINUTES
     ? `Next, in ${formatDuration(minuteCount)}`
-    : `Next, ${formatDayAndTime(startMs, nowMs)}`;
+    : `Next, ${formatDayPhrase(startMs, nowMs)}`;
 }

@@ -22,7 +22,7 @@ test('a row shows the times, the place and the organiser', async () => {
   await renderCalendar([lesson]);
 
   expect(screen.getByRole('button', { name: /^CAD practice, / })).toHaveTextContent(
-    /10:0011:30CAD practiceRoom B 114 · T\. Brandt/,
+    /10:00.*11:30.*Room B 114 · T\. Brandt/,
   );
 });
 

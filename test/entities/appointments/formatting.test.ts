@@ -44,7 +44,7 @@ test.each([
 test.each([
   ['2027-01-12T09:00', 'Now'],
   ['2027-01-12T10:00', 'Next, in 19 min'],
-  ['2027-01-13T08:00', 'Next, tomorrow at 08:00'],
+  ['2027-01-13T08:00', 'Next, tomorrow'],
 ])('the countdown to %s reads "%s"', (start, expected) => {
   expect(formatCountdown({ startMs: Date.parse(start), endMs: Infinity }, now)).toBe(expected);
 });

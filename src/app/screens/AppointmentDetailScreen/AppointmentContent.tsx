@@ -76,7 +76,7 @@ export function AppointmentContent({ entry, entries }: Props) {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.md, paddingBottom: spacing.lg },
+  content: { gap: spacing.md, paddingTop: spacing.xs, paddingBottom: spacing.lg },
   titleRow: { flexDirection: 'row', gap: spacing.lg, paddingHorizontal: SCREEN_PADDING },
   marker: { width: 14, height: 14, marginTop: 7, marginLeft: spacing.xs, marginRight: 2, borderRadius: 4 },
   title: { flex: 1 },

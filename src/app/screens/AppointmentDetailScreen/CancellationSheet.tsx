@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import type { CalendarEntry } from '../../../entities/appointments/calendarEntries';
 import type { SeriesScope } from '../../../entities/appointments/appointment';
+import { formatDatedPeriod } from '../../../entities/appointments/formatting';
 import { getErrorMessage } from '../../../entities/errorMessages';
 import { enqueueAppointmentAction } from '../../../usecases/appointments/appointmentWrites';
 import { ConfirmationSheet } from '../../components/ConfirmationSheet';
@@ -9,6 +10,7 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { SERIES_SCOPE_OPTIONS } from '../../components/SeriesScopeSheet';
 import { TextField } from '../../components/TextField';
 import { useSession } from '../../contexts/SessionContext';
+import { useNow } from '../../hooks/useNow';
 
 type Props = { visible: boolean; entry: CalendarEntry; onClose: () => void };
 
@@ -16,6 +18,7 @@ const MAX_REASON_LENGTH = 200;
 
 export function CancellationSheet({ visible, entry, onClose }: Props) {
   const session = useSession();
+  const now = useNow();
   const [scope, setScope] = useState<SeriesScope>('single');
   const [reason, setReason] = useState('');
   const [isSubmitting, setIsSubmitting] = useState(false);
@@ -43,7 +46,7 @@ export function CancellationSheet({ visible, entry, onClose }: Props) {
       visible={visible}
       destructive
       title={`Cancel ${entry.title}?`}
-      message="Everyone invited is told, and sees it struck through. You cannot undo this."
+      message={`${formatDatedPeriod(entry, now)}. Everyone invited is told. You cannot undo this.`}
       confirmLabel={scope === 'single' ? 'Cancel appointment' : 'Cancel appointments'}
       dismissLabel="Keep"
       submitting={isSubmitting}

@@ -33,13 +33,7 @@ export function MissingAppointment({ onBack }: Props) {
     );
   }
   if (syncStatus === 'succeeded') {
-    return (
-      <UnavailableState
-        reason="removed"
-        message="You are not invited to this appointment, or not any more."
-        onBack={onBack}
-      />
-    );
+    return <UnavailableState reason="removed" message="Only its organiser and invitees can open it." onBack={onBack} />;
   }
   return (
     <Skeleton style={styles.skeleton}>

@@ -1,5 +1,6 @@
 import CheckIcon from '@material-symbols/svg-400/rounded/check.svg';
 import CloseIcon from '@material-symbols/svg-400/rounded/close.svg';
+import { useWindowDimensions } from 'react-native';
 
 import { isInScope } from '../../../entities/appointments/appointment';
 import { listClashes, type CalendarEntry } from '../../../entities/appointments/calendarEntries';
@@ -10,6 +11,8 @@ import { ActionBar, actionStyle } from './ActionBar';
 import { useScopedWrite } from './useScopedWrite';
 
 type Props = { entry: CalendarEntry; entries: CalendarEntry[] };
+
+const MIN_BUTTON_WIDTH = 130;
 
 /** "12 appointments", followed by the number that clash when the user is about to accept them. */
 function describeFollowing(entry: CalendarEntry, entries: CalendarEntry[], isAccepting: boolean): string {
@@ -24,6 +27,7 @@ function describeFollowing(entry: CalendarEntry, entries: CalendarEntry[], isAcc
 export function ResponseActions({ entry, entries }: Props) {
   const { unscopedAction, requestWrite, scopeSheetProps } = useScopedWrite(entry);
   const isAccepting = unscopedAction?.kind === 'respondToAppointment' && unscopedAction.response === 'accepted';
+  const equalWidthStyle = [actionStyle, { flexBasis: MIN_BUTTON_WIDTH * useWindowDimensions().fontScale }];
   const hasAccepted = entry.ownResponse === 'accepted';
   const hasDeclined = entry.ownResponse === 'declined';
 
@@ -34,14 +38,14 @@ export function ResponseActions({ entry, entries }: Props) {
         label={hasDeclined ? 'Declined' : 'Decline'}
         icon={hasDeclined ? CloseIcon : undefined}
         onPress={() => requestWrite({ kind: 'respondToAppointment', response: 'declined' })}
-        style={actionStyle}
+        style={equalWidthStyle}
       />
       <Button
         variant={hasAccepted ? 'tonal' : 'filled'}
         label={hasAccepted ? 'Accepted' : 'Accept'}
         icon={hasAccepted ? CheckIcon : undefined}
         onPress={() => requestWrite({ kind: 'respondToAppointment', response: 'accepted' })}
-        style={actionStyle}
+        style={equalWidthStyle}
       />
       <SeriesScopeSheet
         {...scopeSheetProps}

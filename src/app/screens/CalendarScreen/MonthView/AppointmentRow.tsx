@@ -43,6 +43,7 @@ export function AppointmentRow({ entry, day, nowMs, onOpen }: Props) {
   const people = useCollection('people');
   const isLargeText = useIsLargeText();
 
+  const maxLineCount = isLargeText ? 4 : 2;
   const isDimmed = !isAttended(entry);
   const primaryColor = isDimmed ? 'textSecondary' : 'text';
   const [firstTimeLine, secondTimeLine] = formatTimeColumn(entry, day);
@@ -76,7 +77,7 @@ export function AppointmentRow({ entry, day, nowMs, onOpen }: Props) {
           <Text
             variant="bodyStrong"
             color={primaryColor}
-            numberOfLines={2}
+            numberOfLines={maxLineCount}
             style={[styles.title, entry.status === 'cancelled' && styles.cancelled]}
           >
             {entry.title}
@@ -91,7 +92,7 @@ export function AppointmentRow({ entry, day, nowMs, onOpen }: Props) {
           </Text>
         )}
         <View style={styles.detailLine}>
-          <Text variant="secondary" color="textSecondary" numberOfLines={2} style={styles.details}>
+          <Text variant="secondary" color="textSecondary" numberOfLines={maxLineCount} style={styles.details}>
             {[formatPlace(entry), isOrganizerKnown ? abbreviateName(organizerName) : organizerName]
               .filter(Boolean)
               .join(' · ')}
@@ -105,7 +106,7 @@ export function AppointmentRow({ entry, day, nowMs, onOpen }: Props) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md, paddingHorizontal: SCREEN_PADDING, paddingVertical: 7 },
-  times: { minWidth: 48, gap: 2, marginRight: -spacing.xs },
+  times: { minWidth: 48, gap: 4.5, marginRight: -spacing.xs },
   startTime: { marginTop: 2 },
   bar: { width: 4, marginVertical: 2, borderRadius: radius.pill },
   texts: { flex: 1 },

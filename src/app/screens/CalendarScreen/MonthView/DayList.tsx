@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { findNextEntry, listEntriesOnDay, type CalendarEntry } from '../../../../entities/appointments/calendarEntries';
 import {
@@ -20,14 +20,19 @@ type Props = {
   onOpenAppointment: (appointmentId: string) => void;
 };
 
+/** On a shorter screen the illustration would push the words out of view. */
+const MIN_HEIGHT_FOR_ILLUSTRATION = 720;
+
 function describeFreeDay(entries: CalendarEntry[], day: DayKey, nowMs: number): string {
   const nextEntry = findNextEntry(entries, Math.max(nowMs, getDayBounds(day).endMs));
   return nextEntry
     ? `The next one is ${formatDayAndTime(nextEntry.startMs, nowMs)}.`
-    : 'New appointments appear here as soon as they are planned.';
+    : 'Nothing is planned for this day.';
 }
 
 export function DayList({ entries, day, nowMs, onOpenAppointment }: Props) {
+  const { height, fontScale } = useWindowDimensions();
+  const hasRoomForIllustration = height / fontScale >= MIN_HEIGHT_FOR_ILLUSTRATION;
   const dayEntries = listEntriesOnDay(entries, day);
   return (
     <>
@@ -40,7 +45,7 @@ export function DayList({ entries, day, nowMs, onOpenAppointment }: Props) {
       {dayEntries.length === 0 && (
         <EmptyState
           inline
-          illustration="calendar"
+          illustration={hasRoomForIllustration ? 'calendar' : undefined}
           title="No appointments"
           message={describeFreeDay(entries, day, nowMs)}
         />

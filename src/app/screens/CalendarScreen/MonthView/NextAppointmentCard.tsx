@@ -2,13 +2,13 @@ import { View } from 'react-native';
 
 import type { CalendarEntry } from '../../../../entities/appointments/calendarEntries';
 import { formatCountdown, formatPeriod, formatPlace } from '../../../../entities/appointments/formatting';
+import { MINUTE_MS } from '../../../../entities/dates';
 import { MeetingButton } from '../../../components/MeetingButton';
 import { Tag } from '../../../components/Tag';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useRunningMeeting } from '../../../hooks/useRunningMeeting';
-import { MINUTE_MS } from '../../../../entities/dates';
 import { radius, spacing } from '../../../styles/metrics';
 import { createThemedStyles } from '../../../styles/theme';
 
@@ -35,8 +35,8 @@ export function NextAppointmentCard({ entry, nowMs, onOpen }: Props) {
         <Text variant="headline" numberOfLines={2}>
           {entry.title}
         </Text>
-        <Text variant="secondary" color="onAccentContainer" numberOfLines={2}>
-          {[formatPeriod(entry, nowMs), formatPlace(entry)].filter(Boolean).join(' · ')}
+        <Text variant="secondary" color="onAccentContainer">
+          {[formatPeriod(entry, nowMs), formatPlace(entry)].filter(Boolean).join(isLargeText ? '\n' : ' · ')}
         </Text>
       </Touchable>
       {(isMeetingRunning || isMeetingDue) && (
