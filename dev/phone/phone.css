@@ -38,6 +38,11 @@ textarea {
   outline: none;
 }
 
+/* A native multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 /* A page cannot set env(safe-area-inset-*), so this pads the element that the safe-area provider measures. */
 body > [style*='safe-area-inset'] {
   padding: var(--inset-top) 0 var(--inset-bottom) !important;
