@@ -44,6 +44,8 @@ export async function captureScene(phone: Phone, sceneName: string): Promise<voi
 }
 
 async function applyVariant(phone: Phone, { colorScheme, viewport, fontScale }: Variant): Promise<void> {
+  // A phone has no pointer that hovers over the last pressed position.
+  await phone.page.mouse.move(0, 0);
   await phone.page.emulateMedia({ colorScheme });
   await phone.page.setViewportSize(viewport);
   await phone.setFontScale(fontScale);
