@@ -1,3 +1,5 @@
+import type { Route } from '@playwright/test';
+
 import { chooseRosterFile, openAddUsersAction, openUserActions, pressSheetButton } from '../support/administration';
 import { captureScene } from '../support/captureScene';
 import { expect, test } from '../support/fixtures';
@@ -53,12 +55,13 @@ test('users', async ({ openPhone }) => {
 
 test('loading, failure and no access', async ({ openPhone }) => {
   const phone = await openPhone(await signInSeededUser('admin'));
-  const { promise: isReleased, resolve: release } = Promise.withResolvers<undefined>();
-  await phone.page.route(`${apiUrl}/users`, (route) => isReleased.then(() => route.abort()));
+  const heldRoutes: Route[] = [];
+  await phone.page.route(`${apiUrl}/users`, (route) => void heldRoutes.push(route));
   await phone.openLink('admin');
   await expect(phone.page.getByRole('searchbox')).toBeVisible();
   await captureScene(phone, 'users-loading');
-  release(undefined);
+  await phone.goOffline();
+  await Promise.all(heldRoutes.map((route) => route.abort()));
   await expect(phone.page.getByText('Could not load the users')).toBeVisible();
   await captureScene(phone, 'users-failed');
 

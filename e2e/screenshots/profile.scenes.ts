@@ -54,7 +54,7 @@ test('photo and deletion request', async ({ openPhone }) => {
   await attachImages(phone, 'Add photo', [createImageFile('JPEG')]);
   await page.getByRole('button', { name: 'Change photo' }).click();
   await captureScene(phone, 'photo-actions');
-  await page.keyboard.press('Escape');
+  await page.mouse.click(10, 100);
 
   const request = await getData(user.api.POST('/deletion-requests'));
   await page.getByText('Data deletion requested').scrollIntoViewIfNeeded();

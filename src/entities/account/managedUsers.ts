@@ -22,10 +22,10 @@ export const STATUS_LABELS: Record<UserStatus, string> = {
 };
 
 export const ROLE_OPTIONS: { value: Role; label: string; description: string }[] = [
-  { value: 'participant', label: ROLE_LABELS.participant, description: 'Takes part in appointments, groups and chats' },
+  { value: 'participant', label: ROLE_LABELS.participant, description: 'Joins appointments, groups and chats' },
   { value: 'employee', label: ROLE_LABELS.employee, description: 'Also creates appointments and groups' },
-  { value: 'editor', label: ROLE_LABELS.editor, description: 'An employee who publishes news and the menu' },
-  { value: 'admin', label: ROLE_LABELS.admin, description: 'An employee who manages accounts and deletes data' },
+  { value: 'editor', label: ROLE_LABELS.editor, description: 'Employee who also publishes news' },
+  { value: 'admin', label: ROLE_LABELS.admin, description: 'Employee who also manages accounts' },
 ];
 
 export function getUserStatus({ active, hasPassword }: ManagedUser): UserStatus {

@@ -16,6 +16,8 @@ const PROBLEM_MESSAGES: Record<NonNullable<RosterRow['problem']>, string> = {
   unknownRole: 'The role must be Participant, Employee, Editor or Administrator',
   invalidGroup: 'The group’s name is longer than 60 characters',
   ambiguousGroup: 'Several groups have this name. Rename one of them first.',
+  fullGroup: 'This group is full',
+  ownMembership: 'Only a member of this group can add you to it',
   ambiguousLetters: 'Some letters may be misread. Save the file as “CSV UTF-8”.',
   lostLetters: 'Some letters were lost in saving. Save the original as “CSV UTF-8”.',
   extraCells: 'The row has more cells than there are headings',

@@ -10,6 +10,7 @@ from skillyard.change_log.changes import record_change, record_deletion
 from skillyard.change_log.scopes import EVERYONE_SCOPE_ID, delete_scope
 from skillyard.change_log.transaction import SyncedTransaction
 from skillyard.chat.erasure import erase_chat_data
+from skillyard.groups.erasure import erase_user_from_groups
 from skillyard.images.attachments import detach_images
 from skillyard.images.deletion import delete_user_uploads
 from skillyard.mail.queue import queue_mail
@@ -39,6 +40,8 @@ async def erase_user(transaction: SyncedTransaction, *, user_id: UUID, administr
         administrator = await require_other_administrator(transaction, user_id=user.id)
 
     await erase_appointment_data(transaction, user_id=user.id)
+    # After the appointments, so that a group's new owner is not invited to those that were just cancelled.
+    await erase_user_from_groups(transaction, user=user, administrator=administrator)
     await erase_chat_data(transaction, user_id=user.id)
     await erase_user_drafts(transaction, user_id=user.id)
     await _record_cleared_references(transaction, user_id=user.id)

@@ -65,11 +65,11 @@ async def import_roster(
     rows = await asyncio.to_thread(parse_roster, await file.read())
     if dry_run:
         async with begin_snapshot(runtime) as snapshot:
-            plan = await plan_import(snapshot, rows=rows)
+            plan = await plan_import(snapshot, rows=rows, administrator=administrator)
     else:
         async with begin_administrative_write(runtime, administrator=administrator) as transaction:
-            plan = await plan_import(transaction, rows=rows)
-            await execute_import(transaction, plan=plan, administrator=administrator)
+            plan = await plan_import(transaction, rows=rows, administrator=administrator)
+            await execute_import(transaction, plan=plan)
     return plan.build_report()
 
 

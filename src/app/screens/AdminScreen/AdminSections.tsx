@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { listOpenRequests } from '../../../entities/account/deletionRequests';
 import { SegmentedControl } from '../../components/SegmentedControl';
@@ -12,6 +12,9 @@ import { UserList } from './UserList';
 
 type Section = 'users' | 'deletionRequests';
 
+/** Below this width, at the default text size, "Deletion requests" and its count need two lines. */
+const MIN_WIDTH_FOR_LONG_LABEL = 360;
+
 type Props = { initialSection: Section };
 
 export function AdminSections({ initialSection }: Props) {
@@ -21,6 +24,8 @@ export function AdminSections({ initialSection }: Props) {
   const isOnline = useIsOnline();
   const usersQuery = useManagedUsers();
   const { refetch } = usersQuery;
+  const { width, fontScale } = useWindowDimensions();
+  const requestsLabel = width / fontScale < MIN_WIDTH_FOR_LONG_LABEL ? 'Deletions' : 'Deletion requests';
 
   // The list is not synced because it holds addresses. A change to `people` shows that it is out of date.
   useEffect(() => {
@@ -32,7 +37,10 @@ export function AdminSections({ initialSection }: Props) {
       <SegmentedControl<Section>
         options={[
           { value: 'users', label: 'Users' },
-          { value: 'deletionRequests', label: `Deletion requests${requests.length ? ` · ${requests.length}` : ''}` },
+          {
+            value: 'deletionRequests',
+            label: requests.length > 0 ? `${requestsLabel} · ${requests.length}` : requestsLabel,
+          },
         ]}
         value={section}
         onChange={setSection}

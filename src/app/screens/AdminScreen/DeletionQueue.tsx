@@ -25,36 +25,34 @@ export function DeletionQueue({ requests, users }: Props) {
   if (!hasSynced) return <ListSkeleton rowCount={3} avatarSize={40} />;
   return (
     <>
-      <FlashList
-        {...pullToRefresh}
-        data={requests}
-        keyExtractor={({ id }) => id}
-        maintainVisibleContentPosition={{ disabled: true }}
-        renderItem={({ item }) => (
-          <DeletionRequestCard
-            request={item}
-            email={users?.find(({ id }) => id === item.userId)?.email}
-            onDecide={setDecision}
-          />
-        )}
-        ListHeaderComponent={
-          requests.length === 0 ? null : (
+      {requests.length === 0 ? (
+        <EmptyState
+          illustration="lock"
+          title="No deletion requests"
+          message="You get a notification when someone asks for their data to be deleted."
+        />
+      ) : (
+        <FlashList
+          {...pullToRefresh}
+          data={requests}
+          keyExtractor={({ id }) => id}
+          maintainVisibleContentPosition={{ disabled: true }}
+          renderItem={({ item }) => (
+            <DeletionRequestCard
+              request={item}
+              email={users?.find(({ id }) => id === item.userId)?.email}
+              onDecide={setDecision}
+            />
+          )}
+          ListHeaderComponent={
             <Text variant="secondary" color="textSecondary" style={styles.introduction}>
               {isOnline
                 ? 'Oldest first. Marking a request as done deletes the account and its data.'
                 : 'Handling a request needs a connection.'}
             </Text>
-          )
-        }
-        ListEmptyComponent={
-          <EmptyState
-            inline
-            illustration="lock"
-            title="No deletion requests"
-            message="You get a notification when someone asks for their data to be deleted."
-          />
-        }
-      />
+          }
+        />
+      )}
       <DecisionSheets decision={decision} onClose={() => setDecision(null)} />
     </>
   );

@@ -2,9 +2,11 @@ import { View } from 'react-native';
 
 import type { DeletionRequest } from '../../../entities/account/deletionRequests';
 import { formatDayAndTime } from '../../../entities/dates';
+import { isEmployee } from '../../../entities/people';
 import { ROLE_LABELS } from '../../../entities/roles';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
+import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useNow } from '../../hooks/useNow';
@@ -27,14 +29,17 @@ export function DeletionRequestCard({ request, email, onDecide }: Props) {
       <View style={styles.person}>
         <Avatar id={person.id} name={person.displayName} photoUrl={person.photoUrl} />
         <View style={styles.texts}>
-          <Text variant="bodyStrong">{person.displayName}</Text>
+          <View style={styles.nameLine}>
+            <Text variant="bodyStrong">{person.displayName}</Text>
+            {isEmployee(person.role) && <Tag label={ROLE_LABELS[person.role]} tone="info" />}
+          </View>
           {!!email && (
             <Text variant="secondary" color="textSecondary">
               {email}
             </Text>
           )}
           <Text variant="secondary" color="textSecondary">
-            {ROLE_LABELS[person.role]} · asked {formatDayAndTime(request.requestedAt, now)}
+            Asked {formatDayAndTime(request.requestedAt, now)}
           </Text>
         </View>
       </View>
@@ -73,6 +78,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radius.card,
   },
   person: { flexDirection: 'row', gap: spacing.md },
+  nameLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   texts: { flex: 1, gap: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   action: { flexGrow: 1, minWidth: 120 },

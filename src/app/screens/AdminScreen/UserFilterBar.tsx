@@ -36,12 +36,12 @@ export function UserFilterBar({ filter, matchCount, onChange }: Props) {
       <View style={styles.chips}>
         <Chip
           label={filter.role ? ROLE_LABELS[filter.role] : 'All roles'}
-          selected={filter.role !== null}
+          selected={filter.role ? true : undefined}
           onPress={() => setOpenSheet('role')}
         />
         <Chip
           label={filter.status ? STATUS_LABELS[filter.status] : 'Any status'}
-          selected={filter.status !== null}
+          selected={filter.status ? true : undefined}
           onPress={() => setOpenSheet('status')}
         />
         {matchCount !== undefined && (

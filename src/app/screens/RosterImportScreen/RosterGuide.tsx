@@ -18,7 +18,7 @@ type Props = { error: { title: string; message: string } | null };
 export function RosterGuide({ error }: Props) {
   const styles = useStyles();
   return (
-    <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+    <ScrollView contentContainerStyle={styles.content}>
       {error && <NoticeBanner tone="danger" {...error} />}
       <View style={styles.introduction}>
         <Text role="heading" variant="title">

@@ -13,7 +13,6 @@ export function RosterReportList({ report, fileName, isImported }: Props) {
     <FlashList
       // A new list starts at the top, where the result of the import shows.
       key={String(isImported)}
-      tabIndex={0}
       data={rows}
       keyExtractor={({ rowNumber }) => String(rowNumber)}
       renderItem={({ item }) => <RosterRowItem row={item} />}

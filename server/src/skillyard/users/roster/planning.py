@@ -6,6 +6,7 @@ from dataclasses import dataclass, field
 from sqlalchemy import select
 
 from skillyard.core.transaction import Transaction
+from skillyard.groups.schemas import MAX_MEMBER_COUNT
 from skillyard.models.groups import Group, GroupMember
 from skillyard.models.users import User
 from skillyard.users.creation import NewUser
@@ -24,6 +25,7 @@ class GroupPlan:
 
 @dataclass
 class RosterPlan:
+    administrator: User
     existing_users: dict[str, User]  # By e-mail address.
     groups: dict[str, GroupPlan]  # By `get_group_key`.
     new_users: dict[str, NewUser] = field(default_factory=dict)
@@ -38,10 +40,11 @@ def get_group_key(name: str) -> str:
     return normalize_line(name).casefold()
 
 
-async def plan_import(transaction: Transaction, *, rows: list[RosterRowSchema]) -> RosterPlan:
+async def plan_import(transaction: Transaction, *, rows: list[RosterRowSchema], administrator: User) -> RosterPlan:
     users = await transaction.session.scalars(select(User).where(User.email.in_({row.email for row in rows})))
     group_keys = {get_group_key(row.group_name) for row in rows if row.group_name}
-    plan = RosterPlan({user.email: user for user in users}, await _load_groups(transaction, group_keys=group_keys))
+    groups = await _load_groups(transaction, group_keys=group_keys)
+    plan = RosterPlan(administrator, existing_users={user.email: user for user in users}, groups=groups)
 
     first_rows: dict[str, RosterRowSchema] = {}
     for row in rows:
@@ -75,9 +78,19 @@ def _find_problem(plan: RosterPlan, row: RosterRowSchema, *, first_row: RosterRo
     if user and not user.is_active:
         return RowProblem.DEACTIVATED_USER
     group = plan.groups.get(get_group_key(row.group_name or ""))
-    if group and group.is_ambiguous:
+    return _find_group_problem(plan, group, email=row.email) if group else None
+
+
+def _find_group_problem(plan: RosterPlan, group: GroupPlan, *, email: str) -> RowProblem | None:
+    if group.is_ambiguous:
         return RowProblem.AMBIGUOUS_GROUP
-    return None
+    if email in group.member_emails:
+        return None
+    # Only members read a group, and administrators are no exception.
+    if group.existing_group and email == plan.administrator.email:
+        return RowProblem.OWN_MEMBERSHIP
+    reserved_owner_count = 0 if group.existing_group else 1
+    return RowProblem.FULL_GROUP if len(group.member_emails) + reserved_owner_count >= MAX_MEMBER_COUNT else None
 
 
 def _add_row(plan: RosterPlan, row: RosterRowSchema) -> RowOutcome:

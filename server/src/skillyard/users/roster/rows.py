@@ -5,13 +5,13 @@ import re
 from pydantic import TypeAdapter, ValidationError
 
 from skillyard.core.schemas import EmailAddress
+from skillyard.groups.schemas import MAX_NAME_LENGTH as MAX_GROUP_NAME_LENGTH
 from skillyard.models.users import Role
 from skillyard.users.roster.columns import Column
 from skillyard.users.roster.schemas import RosterRowSchema, RowProblem
 from skillyard.users.roster.table import TableRow, read_table
 from skillyard.users.schemas import DisplayName
 
-MAX_GROUP_NAME_LENGTH = 60
 MAX_REPORTED_TEXT_LENGTH = 320
 
 ROLES_BY_WORD = {

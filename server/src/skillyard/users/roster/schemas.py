@@ -15,6 +15,8 @@ class RowProblem(StrEnum):
     UNKNOWN_ROLE = "unknownRole"
     INVALID_GROUP = "invalidGroup"
     AMBIGUOUS_GROUP = "ambiguousGroup"
+    FULL_GROUP = "fullGroup"
+    OWN_MEMBERSHIP = "ownMembership"
     AMBIGUOUS_LETTERS = "ambiguousLetters"
     LOST_LETTERS = "lostLetters"
     EXTRA_CELLS = "extraCells"
