@@ -1,6 +1,8 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { createContext, type ReactNode, useContext, useEffect, useState } from 'react';
 
+import type { Unsubscribe } from '../../clients/device';
+import { isTransientError } from '../../entities/apiError';
 import { keepNotificationsCurrent } from '../../usecases/notifications/keepNotificationsCurrent';
 import type { Session } from '../../usecases/session/session';
 import { keepConnected } from '../../usecases/sync/keepConnected';
@@ -19,12 +21,21 @@ function createQueryClient(): QueryClient {
   return new QueryClient({ defaultOptions: { queries: options, mutations: { ...options, gcTime: 0 } } });
 }
 
+function refetchFailedQueriesOnReconnect({ connection }: Session, queryClient: QueryClient): Unsubscribe {
+  return connection.subscribe(({ isOnline }, previous) => {
+    if (isOnline && !previous.isOnline) {
+      void queryClient.refetchQueries({ type: 'active', predicate: ({ state }) => isTransientError(state.error) });
+    }
+  });
+}
+
 type Props = { session: Session; children: ReactNode };
 
 /** Provides `session` and keeps it connected while it is on screen. */
 export function SessionProvider({ session, children }: Props) {
   const [queryClient] = useState(createQueryClient);
   useEffect(() => () => queryClient.clear(), [queryClient]);
+  useEffect(() => refetchFailedQueriesOnReconnect(session, queryClient), [session, queryClient]);
   useEffect(() => keepConnected(session), [session]);
   useEffect(() => keepNotificationsCurrent(session), [session]);
 

@@ -1,8 +1,8 @@
 import { type Appointment, getResponse, isOpen } from '../appointments/appointment';
-import { formatPlace } from '../appointments/formatting';
+import { formatDatedPeriod, formatPlace } from '../appointments/formatting';
 import { getLocalAppointments } from '../appointments/localAppointments';
 import { getOwnReminderMinutes } from '../appointments/reminderOffset';
-import { formatRelativeDay, formatTimeRange, MINUTE_MS } from '../dates';
+import { formatShortDate, MINUTE_MS } from '../dates';
 import type { Snapshot } from '../snapshot';
 import type { Notice } from './notice';
 import { getNotificationSettings } from './settings';
@@ -21,7 +21,8 @@ export type Reminder = {
 type DueTime = { appointment: Appointment; offsetMinutes: number; startMs: number; timestamp: number };
 
 function createReminder({ appointment, offsetMinutes, startMs, timestamp }: DueTime): Reminder {
-  const period = `${formatRelativeDay(startMs, timestamp)}, ${formatTimeRange(startMs, appointment.end)}`;
+  // A notice stays on screen, so "Tomorrow" would become wrong at midnight.
+  const period = formatDatedPeriod(appointment, timestamp, formatShortDate);
   const body = [period, formatPlace(appointment)].filter(Boolean).join(' · ');
   const notice: Notice = {
     // Equal to the `key` of the server's reminder.

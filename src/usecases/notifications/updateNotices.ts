@@ -9,6 +9,7 @@ import { getNotificationSettings } from '../../entities/notifications/settings';
 import type { Snapshot } from '../../entities/snapshot';
 import { enqueueWrite } from '../queue/enqueueWrite';
 import { getSnapshot, type Session } from '../session/session';
+import { submitNotice } from './submitNotice';
 
 /** Tells the server which notifications have reached the user, which cancels their e-mails. */
 async function acknowledgeNotifications(session: Session, snapshot: Snapshot): Promise<void> {
@@ -47,9 +48,10 @@ export async function updateNotices(session: Session, { hasPermission }: { hasPe
   const notices = [...listServerNotices(snapshot), ...threadNotices];
   const { cancelIds, display, log } = reconcileNotices(notices, previousLog ?? {}, isSilent);
   await pushGateway.cancelNotices(cancelIds);
-  for (const notice of display) await pushGateway.displayNotice(notice);
+  const results: boolean[] = [];
+  for (const notice of display) results.push(await submitNotice(pushGateway.displayNotice(notice), notice.id, log));
   await session.notificationLog.setValue('notices', log);
 
-  // Without the permission the user has seen nothing, so the server's e-mail must still go out.
-  if (hasPermission) await acknowledgeNotifications(session, snapshot);
+  // When the user may have seen nothing, the server's e-mail must still go out.
+  if (hasPermission && results.every(Boolean)) await acknowledgeNotifications(session, snapshot);
 }

@@ -1,7 +1,7 @@
-import { logError } from '../../entities/logError';
 import { reconcileReminders } from '../../entities/notifications/reconcileReminders';
 import { listReminders } from '../../entities/notifications/reminders';
 import { getSnapshot, type Session } from '../session/session';
+import { submitNotice } from './submitNotice';
 
 /** Makes the operating system's triggers match the cache and the queue, and displays the reminders that are due. */
 export async function updateReminders(
@@ -22,13 +22,8 @@ export async function updateReminders(
     now: snapshot.now,
   });
 
-  /** A reminder that the system rejected stays out of the log, so the next update or the server delivers it. */
-  const omitFromLog = (noticeId: string) => (error: unknown) => {
-    logError(error);
-    Reflect.deleteProperty(log, noticeId);
-  };
   await pushGateway.cancelNotices(cancelIds);
-  for (const notice of display) await pushGateway.displayNotice(notice).catch(omitFromLog(notice.id));
-  for (const trigger of schedule) await pushGateway.scheduleTrigger(trigger).catch(omitFromLog(trigger.notice.id));
+  for (const notice of display) await submitNotice(pushGateway.displayNotice(notice), notice.id, log);
+  for (const trigger of schedule) await submitNotice(pushGateway.scheduleTrigger(trigger), trigger.notice.id, log);
   await session.notificationLog.setValue('reminders', log);
 }

@@ -16,7 +16,7 @@ test("a reminder has the server's key and names the time and the place", () => {
       notice: {
         id: 'reminder:cad:1799744400:15',
         title: 'Reminder: CAD practice',
-        body: 'Today, 10:00 – 11:30 · Room B 114',
+        body: 'Tue 12 Jan, 10:00 – 11:30 · Room B 114',
         link: 'appointments/cad',
       },
     },

@@ -99,6 +99,18 @@ test('without the permission nothing is acknowledged, so that the e-mail goes ou
   expect(app.server.requests).toEqual([]);
 });
 
+test('a notice that the system rejected is displayed at the next update', async () => {
+  const consoleSpy = jest.spyOn(console, 'warn').mockImplementation();
+  const app = await startNotifiedSession();
+  jest.spyOn(app.clients.pushGateway, 'displayNotice').mockRejectedValueOnce(new Error('rejected'));
+  await fetchInBackground(app, { notifications: [buildNotification(), buildNotification()] });
+
+  await app.runBackgroundFetch();
+
+  expect(app.notifications.getState().history).toHaveLength(2);
+  consoleSpy.mockRestore();
+});
+
 test('cancelling a series leaves no trigger after the sync', async () => {
   const app = await startNotifiedSession({ upserts: { appointments: series } });
   expect(app.notifications.getState().triggers).toHaveLength(3);

@@ -1,5 +1,6 @@
 import AlarmIcon from '@material-symbols/svg-400/rounded/alarm.svg';
 import { useMutation } from '@tanstack/react-query';
+import { StyleSheet } from 'react-native';
 
 import { getErrorMessage } from '../../../entities/errorMessages';
 import { logError } from '../../../entities/logError';
@@ -21,6 +22,7 @@ import { useHasSynced } from '../../hooks/useCache';
 import { useNotificationPermission } from '../../hooks/useNotificationPermission';
 import { useSnapshot } from '../../hooks/useSnapshot';
 import type { ScreenProps } from '../../navigation/types';
+import { spacing } from '../../styles/metrics';
 import { TestNotificationButton } from './TestNotificationButton';
 
 export function NotificationSettingsScreen({ navigation }: ScreenProps<'NotificationSettings'>) {
@@ -55,7 +57,7 @@ export function NotificationSettingsScreen({ navigation }: ScreenProps<'Notifica
     <Screen grouped>
       <BackHeader title="Notifications" onBack={navigation.goBack} />
       <ConnectedOfflineBanner />
-      <FormScrollView>
+      <FormScrollView contentStyle={styles.content}>
         <NotificationsOffBanner />
         {status === 'granted' && !canScheduleExactTriggers && (
           <NoticeBanner
@@ -86,7 +88,7 @@ export function NotificationSettingsScreen({ navigation }: ScreenProps<'Notifica
           {renderSwitch('News', 'news')}
           {snapshot.account.role === 'admin' && renderSwitch('Deletion requests', 'deletionRequest')}
         </ListSection>
-        <ListSection footer="If an invitation or a change for the next 48 hours does not reach your phone within 10 minutes, we e-mail it to you.">
+        <ListSection footer="If an invitation or a change for the next 48 hours does not reach your phone within 10 minutes, you get it by e-mail.">
           <SwitchRow
             title="E-mail"
             value={settings.emailEnabled}
@@ -99,3 +101,7 @@ export function NotificationSettingsScreen({ navigation }: ScreenProps<'Notifica
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { paddingTop: spacing.md },
+});
