@@ -1,4 +1,4 @@
-from urllib.parse import urlsplit
+from urllib.parse import parse_qsl, urlsplit
 from uuid import uuid4
 
 import pytest
@@ -27,7 +27,10 @@ async def enter_room(server_url):
     async def enter(user, group_id):
         meeting = user and await user.client.post("/meetings", json={"sourceType": "group", "sourceId": group_id})
         link = urlsplit(meeting.json().get("joinUrl", "") if meeting else "")
-        request = {"roomId": link.path.rpartition("/")[2] or str(uuid4()), "token": link.fragment}
+        request = {
+            "roomId": link.path.rpartition("/")[2] or str(uuid4()),
+            "token": dict(parse_qsl(link.fragment)).get("token", ""),
+        }
         clients.append(client := socketio.AsyncClient(reconnection=False))
         await client.connect(server_url, namespaces=["/room"], transports=["websocket"], wait_timeout=10)
         return client, await client.call("join", request | {"microphoneOn": True, "cameraOn": True}, "/room")
