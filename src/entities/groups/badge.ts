@@ -1,3 +1,7 @@
 import type { Snapshot } from '../snapshot';
+import { countUnreadEntries } from '../threads/thread';
+import { listDiscussions } from './groups';
 
-export const countGroupsBadge: (snapshot: Snapshot) => number = () => 0;
+export function countGroupsBadge(snapshot: Snapshot): number {
+  return countUnreadEntries(listDiscussions(snapshot).map(({ thread }) => thread));
+}

@@ -1,1 +1,3 @@
-export type GroupWrite = never;
+import type { ItemCreation, ItemDeletion } from '../threads/entries';
+
+export type GroupWrite = ({ kind: 'createGroupPost' } & ItemCreation) | ({ kind: 'deleteGroupPost' } & ItemDeletion);

@@ -8,7 +8,7 @@ from skillyard.core.schemas import RequestSchema, SyncedSchema
 from skillyard.images.schemas import ImageSchema
 
 MAX_NAME_LENGTH = 60
-MAX_DESCRIPTION_LENGTH = 200
+MAX_DESCRIPTION_LENGTH = 100
 MAX_MEMBER_COUNT = 1000
 
 GroupName = Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=MAX_NAME_LENGTH)]

@@ -1,0 +1,63 @@
+import RemoveIcon from '@material-symbols/svg-400/rounded/close.svg';
+import AddIcon from '@material-symbols/svg-400/rounded/person_add.svg';
+import { useState } from 'react';
+
+import { createId } from '../../../entities/ids';
+import { getPersonName } from '../../../entities/people';
+import { formatCount } from '../../../entities/text';
+import { createGroup } from '../../../usecases/groups/management';
+import { AddMembersSheet } from '../../components/groups/AddMembersSheet';
+import { GroupForm } from '../../components/groups/GroupForm';
+import { IconButton } from '../../components/IconButton';
+import { ListRow } from '../../components/ListRow';
+import { ListSection } from '../../components/ListSection';
+import { MemberRow } from '../../components/MemberRow';
+import { Tag } from '../../components/Tag';
+import { useSession } from '../../contexts/SessionContext';
+import { useCollection } from '../../hooks/useCache';
+import type { ScreenProps } from '../../navigation/types';
+
+export function NewGroupScreen({ navigation }: ScreenProps<'NewGroup'>) {
+  const session = useSession();
+  const people = useCollection('people');
+  const [groupId] = useState(createId);
+  const [chosenIds, setChosenIds] = useState<string[]>([]);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const memberIds = chosenIds.filter((id) => people.has(id));
+
+  return (
+    <GroupForm
+      title="New group"
+      submitLabel="Create"
+      initialValues={{ name: '', description: '' }}
+      hasOtherChanges={memberIds.length > 0}
+      onSubmit={(fields) => createGroup(session, { id: groupId, ...fields, memberIds })}
+      onSaved={() => navigation.replace('GroupDetail', { groupId })}
+    >
+      <ListSection title={formatCount(memberIds.length + 1, 'member')} footer="Only members can read the group.">
+        <ListRow title="Add members" icon={AddIcon} onPress={() => setIsSheetVisible(true)} />
+        <MemberRow personId={session.userId} trailing={<Tag label="Owner" tone="info" />} />
+        {memberIds.map((id) => (
+          <MemberRow
+            key={id}
+            personId={id}
+            trailing={
+              <IconButton
+                icon={RemoveIcon}
+                label={`Remove ${getPersonName(people, id)}`}
+                color="textSecondary"
+                onPress={() => setChosenIds(memberIds.filter((otherId) => otherId !== id))}
+              />
+            }
+          />
+        ))}
+      </ListSection>
+      <AddMembersSheet
+        visible={isSheetVisible}
+        memberIds={chosenIds}
+        onSubmit={(addedIds) => setChosenIds([...memberIds, ...addedIds])}
+        onClose={() => setIsSheetVisible(false)}
+      />
+    </GroupForm>
+  );
+}
