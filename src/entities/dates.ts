@@ -13,24 +13,30 @@ export const DAYS_PER_WEEK = 7;
 
 const NEAR_DAY_NAMES: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
+/** `Date` parses ISO strings many times faster than moment does, but reads a date without a time as UTC. */
+function toMoment(date: DateInput): moment.Moment {
+  const isDayKey = typeof date === 'string' && !date.includes('T');
+  return moment(new Date(isDayKey ? `${date}T00:00:00` : date));
+}
+
 export function toDayKey(date: DateInput): DayKey {
-  return moment(date).format('YYYY-MM-DD');
+  return toMoment(date).format('YYYY-MM-DD');
 }
 
 export function addDays(day: DayKey, dayCount: number): DayKey {
-  return toDayKey(moment(day).add(dayCount, 'days').toDate());
+  return toDayKey(toMoment(day).add(dayCount, 'days').toDate());
 }
 
 export function addMonths(day: DayKey, monthCount: number): DayKey {
-  return toDayKey(moment(day).add(monthCount, 'months').toDate());
+  return toDayKey(toMoment(day).add(monthCount, 'months').toDate());
 }
 
 export function getWeekStart(date: DateInput): DayKey {
-  return toDayKey(moment(date).startOf('isoWeek').toDate());
+  return toDayKey(toMoment(date).startOf('isoWeek').toDate());
 }
 
 export function getMonthStart(date: DateInput): DayKey {
-  return toDayKey(moment(date).startOf('month').toDate());
+  return toDayKey(toMoment(date).startOf('month').toDate());
 }
 
 export function listDays(firstDay: DayKey, dayCount: number): DayKey[] {
@@ -39,35 +45,35 @@ export function listDays(firstDay: DayKey, dayCount: number): DayKey[] {
 
 /** Returns the epoch milliseconds of the midnights that begin and end `day`. */
 export function getDayBounds(day: DayKey): { startMs: number; endMs: number } {
-  const midnight = moment(day);
+  const midnight = toMoment(day);
   return { startMs: midnight.valueOf(), endMs: midnight.add(1, 'day').valueOf() };
 }
 
 export function isWeekend(date: DateInput): boolean {
-  return moment(date).isoWeekday() > 5;
+  return toMoment(date).isoWeekday() > 5;
 }
 
 /** Counts calendar days from `from` to `to`; the result is negative when `to` is earlier. */
 export function countDaysBetween(from: DateInput, to: DateInput): number {
-  return moment(to).startOf('day').diff(moment(from).startOf('day'), 'days');
+  return toMoment(to).startOf('day').diff(toMoment(from).startOf('day'), 'days');
 }
 
 /** Returns the wall-clock minutes since midnight. */
 export function getMinuteOfDay(date: DateInput): number {
-  const time = moment(date);
+  const time = toMoment(date);
   return time.hours() * MINUTES_PER_HOUR + time.minutes();
 }
 
 /** Returns the instant at the wall-clock time `minuteOfDay` on `day`. */
 export function getInstantOnDay(day: DayKey, minuteOfDay: number): Date {
-  return moment(day)
+  return toMoment(day)
     .set({ hour: Math.floor(minuteOfDay / MINUTES_PER_HOUR), minute: minuteOfDay % MINUTES_PER_HOUR })
     .toDate();
 }
 
 /** "09:05" */
 export function formatTime(date: DateInput): string {
-  return moment(date).format('HH:mm');
+  return toMoment(date).format('HH:mm');
 }
 
 /** "09:05" for 545 */
@@ -94,7 +100,8 @@ export function getWeekdayName(isoWeekday: number): string {
 }
 
 function formatWithYearIfOther(date: DateInput, now: DateInput, pattern: string): string {
-  return moment(date).format(moment(date).isSame(now, 'year') ? pattern : `${pattern} YYYY`);
+  const time = toMoment(date);
+  return time.format(time.year() === toMoment(now).year() ? pattern : `${pattern} YYYY`);
 }
 
 /** "Tuesday 12 January", with the year when it differs from that of `now`. */
@@ -122,13 +129,13 @@ export function formatRelativeDay(date: DateInput, now: DateInput): string {
   const isWithinWeek = Math.abs(countDaysBetween(now, date)) < DAYS_PER_WEEK;
   return (
     getNearDayName(date, now) ??
-    (isWithinWeek ? moment(date).format('dddd') : formatWithYearIfOther(date, now, 'D MMM'))
+    (isWithinWeek ? toMoment(date).format('dddd') : formatWithYearIfOther(date, now, 'D MMM'))
   );
 }
 
 /** For list rows: the time when `date` is today, otherwise the relative day. */
 export function formatTimestamp(date: DateInput, now: DateInput): string {
-  return moment(date).isSame(now, 'day') ? formatTime(date) : formatRelativeDay(date, now);
+  return toMoment(date).isSame(toMoment(now), 'day') ? formatTime(date) : formatRelativeDay(date, now);
 }
 
 /** For use inside a sentence: "today", "on Monday", "on 4 Jan". */
@@ -143,7 +150,7 @@ export function formatDayAndTime(date: DateInput, now: DateInput): string {
 
 /** The separate words of a date, for calendar headers and cells. */
 export function getDateParts(day: DayKey) {
-  const date = moment(day);
+  const date = toMoment(day);
   return {
     year: date.year(),
     monthName: date.format('MMMM'),

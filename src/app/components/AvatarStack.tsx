@@ -20,8 +20,8 @@ export function AvatarStack({ people, totalCount = people.length }: Props) {
   const remainingCount = totalCount - people.length;
   return (
     <View aria-hidden style={styles.stack}>
-      {people.map((person) => (
-        <View key={person.id} style={ringStyle}>
+      {people.map((person, index) => (
+        <View key={index} style={ringStyle}>
           <Avatar {...person} size={AVATAR_SIZE} />
         </View>
       ))}

@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import { isOpen } from '../../../entities/appointments/appointment';
 import { isAttended, type CalendarEntry } from '../../../entities/appointments/calendarEntries';
 import { formatDatedPeriod, formatPlace, formatSeries } from '../../../entities/appointments/formatting';
+import { LinkedText } from '../../components/threads/LinkedText';
 import { usePersonName } from '../../hooks/usePerson';
 import { FieldRow } from './FieldRow';
 import { ReminderField } from './ReminderField';
@@ -27,7 +28,11 @@ export function Fields({ entry, nowMs }: Props) {
       <FieldRow icon={PersonIcon} note="Organiser">
         {organizerName}
       </FieldRow>
-      {!!entry.description && <FieldRow icon={NotesIcon}>{entry.description}</FieldRow>}
+      {!!entry.description && (
+        <FieldRow icon={NotesIcon}>
+          <LinkedText text={entry.description} />
+        </FieldRow>
+      )}
     </View>
   );
 }

@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../components/Text';
-import { useCompactFontScale } from '../../hooks/useCompactFontScale';
 import type { ColorName } from '../../styles/colors';
 import { radius } from '../../styles/metrics';
 import { useTheme } from '../../styles/theme';
@@ -22,14 +21,13 @@ export type DayAppearance = keyof typeof APPEARANCES;
 
 type Props = { dayOfMonth: number; appearance: DayAppearance };
 
-const DISC_SIZE = 31;
+const DISC_SIZE = 32;
 
 export function DayNumber({ dayOfMonth, appearance }: Props) {
   const { colors } = useTheme();
-  const size = DISC_SIZE * useCompactFontScale();
   const { color, weight, disc }: Appearance = APPEARANCES[appearance];
   return (
-    <View style={[styles.disc, { width: size, height: size, backgroundColor: disc && colors[disc] }]}>
+    <View style={[styles.disc, { backgroundColor: disc && colors[disc] }]}>
       <Text color={color} weight={weight} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
         {dayOfMonth}
       </Text>
@@ -38,5 +36,11 @@ export function DayNumber({ dayOfMonth, appearance }: Props) {
 }
 
 const styles = StyleSheet.create({
-  disc: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
+  disc: {
+    width: DISC_SIZE,
+    height: DISC_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+  },
 });

@@ -1,50 +1,73 @@
-import { StyleSheet, View } from 'react-native';
-import type { CalendarProps, DateData } from 'react-native-calendars';
+import { createContext, useContext } from 'react';
+import { Pressable, View } from 'react-native';
+import type { DateData } from 'react-native-calendars';
 
-import { isWeekend } from '../../../../entities/dates';
-import { Touchable } from '../../../components/Touchable';
+import { isAttended, listEntriesOnDay, type CalendarEntry } from '../../../../entities/appointments/calendarEntries';
+import { formatLongDate, isWeekend, type DayKey } from '../../../../entities/dates';
+import { formatCount } from '../../../../entities/text';
 import { MIN_TOUCH_TARGET, radius } from '../../../styles/metrics';
+import { createThemedStyles, useTheme } from '../../../styles/theme';
 import { DayNumber, type DayAppearance } from '../DayNumber';
 
-export type DayMarking = NonNullable<CalendarProps['markedDates']>[string];
-
+/** The props that react-native-calendars passes to its `dayComponent`. */
 type Props = {
   date?: DateData;
-  marking?: DayMarking;
-  /** The library sets `disabled` for the days of the adjacent months. */
+  marking?: { selected?: boolean };
+  /** `disabled` for the days of the adjacent months. */
   state?: string;
   onPress?: (date?: DateData) => void;
 };
 
 const DOT_SIZE = 5;
+const MAX_DOT_COUNT = 4;
 
-function getAppearance({ selected, today }: DayMarking, isMuted: boolean): DayAppearance {
-  if (selected) return today ? 'selectedToday' : 'selected';
-  if (today) return 'today';
+/** Carries what the library has no prop for. */
+export const DayCellContext = createContext<{ entries: CalendarEntry[]; today: DayKey }>({ entries: [], today: '' });
+
+function getAppearance(isSelected: boolean, isToday: boolean, isMuted: boolean): DayAppearance {
+  if (isSelected) return isToday ? 'selectedToday' : 'selected';
+  if (isToday) return 'today';
   return isMuted ? 'muted' : 'regular';
 }
 
 export function DayCell({ date, marking, state, onPress }: Props) {
-  if (!date || !marking) return null;
+  const styles = useStyles();
+  const { colors, getSwatch } = useTheme();
+  const { entries, today } = useContext(DayCellContext);
+  if (!date) return null;
 
-  const isMuted = state === 'disabled' || isWeekend(date.dateString);
+  const day = date.dateString;
+  const dayEntries = listEntriesOnDay(entries, day);
+  const isSelected = marking?.selected ?? false;
+  const label = `${formatLongDate(day, today)}, ${formatCount(dayEntries.length, 'appointment')}`;
+
   return (
-    <Touchable
-      aria-label={marking.selected ? `${marking.accessibilityLabel}, selected` : marking.accessibilityLabel}
+    <Pressable
+      role="button"
+      aria-label={isSelected ? `${label}, selected` : label}
       onPress={() => onPress?.(date)}
-      style={styles.cell}
+      style={({ pressed }) => [styles.cell, pressed && styles.pressed]}
     >
-      <DayNumber dayOfMonth={date.day} appearance={getAppearance(marking, isMuted)} />
+      <DayNumber
+        dayOfMonth={date.day}
+        appearance={getAppearance(isSelected, day === today, state === 'disabled' || isWeekend(day))}
+      />
       <View style={styles.dots}>
-        {marking.dots?.map(({ color }, index) => (
-          <View key={index} style={[styles.dot, { backgroundColor: color }]} />
+        {dayEntries.slice(0, MAX_DOT_COUNT).map((entry, index) => (
+          <View
+            key={index}
+            style={[
+              styles.dot,
+              { backgroundColor: isAttended(entry) ? getSwatch(entry.title).marker : colors.switchTrack },
+            ]}
+          />
         ))}
       </View>
-    </Touchable>
+    </Pressable>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   cell: {
     alignSelf: 'stretch',
     minHeight: MIN_TOUCH_TARGET,
@@ -53,6 +76,7 @@ const styles = StyleSheet.create({
     gap: 2,
     borderRadius: radius.control,
   },
+  pressed: { backgroundColor: colors.pressed },
   dots: { height: DOT_SIZE, flexDirection: 'row', gap: 3 },
   dot: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: radius.pill },
-});
+}));

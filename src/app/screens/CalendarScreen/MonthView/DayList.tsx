@@ -39,8 +39,9 @@ export function DayList({ entries, day, nowMs, onOpenAppointment }: Props) {
       <Text role="heading" variant="label" color="textSecondary" style={styles.heading}>
         {[getNearDayName(day, nowMs), formatLongDate(day, nowMs)].filter(Boolean).join(' · ')}
       </Text>
-      {dayEntries.map((entry) => (
-        <AppointmentRow key={entry.id} entry={entry} day={day} nowMs={nowMs} onOpen={onOpenAppointment} />
+      {/* The rows hold no state, and index keys let another day reuse their views. */}
+      {dayEntries.map((entry, index) => (
+        <AppointmentRow key={index} entry={entry} day={day} nowMs={nowMs} onOpen={onOpenAppointment} />
       ))}
       {dayEntries.length === 0 && (
         <EmptyState

@@ -20,6 +20,7 @@ const MEETING_LEAD_MS = 30 * MINUTE_MS;
 export function NextAppointmentCard({ entry, nowMs, onOpen }: Props) {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
+  const place = formatPlace(entry);
   const isMeetingRunning = useRunningMeeting(entry.id) !== undefined;
   const isMeetingDue = entry.online && !entry.isOnlyQueued && entry.startMs - nowMs <= MEETING_LEAD_MS;
 
@@ -35,9 +36,17 @@ export function NextAppointmentCard({ entry, nowMs, onOpen }: Props) {
         <Text variant="headline" numberOfLines={2}>
           {entry.title}
         </Text>
-        <Text variant="secondary" color="onAccentContainer">
-          {[formatPeriod(entry, nowMs), formatPlace(entry)].filter(Boolean).join(isLargeText ? '\n' : ' · ')}
-        </Text>
+        <View style={styles.details}>
+          <Text variant="secondary" color="onAccentContainer" style={styles.detail}>
+            {formatPeriod(entry, nowMs)}
+            {!!place && ' · '}
+          </Text>
+          {!!place && (
+            <Text variant="secondary" color="onAccentContainer" style={styles.detail}>
+              {place}
+            </Text>
+          )}
+        </View>
       </Touchable>
       {(isMeetingRunning || isMeetingDue) && (
         <MeetingButton
@@ -63,5 +72,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   singleRow: { flexDirection: 'row', alignItems: 'center' },
   texts: { flexGrow: 1, flexShrink: 1, gap: 2, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   countdown: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  details: { flexDirection: 'row', flexWrap: 'wrap' },
+  detail: { flexShrink: 1 },
   meetingButton: { margin: spacing.md },
 }));

@@ -42,11 +42,11 @@ export function DayColumn({ weekDay: { day, blocks }, scale, nowMs, onOpenAppoin
             style={({ pressed }) => [styles.slot, getRangeFrame(scale, slot), pressed && styles.pressedSlot]}
           />
         ))}
-      {blocks.map(({ entry, columnIndex, columnCount, ...range }) => {
+      {blocks.map(({ entry, columnIndex, columnCount, ...range }, index) => {
         const frame = getRangeFrame(scale, range);
         return (
           <View
-            key={entry.id}
+            key={index}
             style={[
               styles.block,
               {
