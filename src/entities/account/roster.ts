@@ -37,6 +37,10 @@ export function countOutcome({ rows }: RosterReport, outcome: RowOutcome): numbe
   return rows.filter((row) => row.outcome === outcome).length;
 }
 
+export function countChanges(report: RosterReport): number {
+  return countOutcome(report, 'created') + countOutcome(report, 'addedToGroup');
+}
+
 /** Returns the rows in file order, with the skipped ones first because they need attention. */
 export function listSkippedRowsFirst({ rows }: RosterReport): RosterRow[] {
   return [...rows.filter(({ problem }) => problem), ...rows.filter(({ problem }) => !problem)];

@@ -2,7 +2,7 @@ import DoneIcon from '@material-symbols/svg-400/rounded/check_circle.svg';
 import GroupIcon from '@material-symbols/svg-400/rounded/group_add.svg';
 import { View } from 'react-native';
 
-import { countOutcome, type RosterReport } from '../../../entities/account/roster';
+import { countChanges, countOutcome, type RosterReport } from '../../../entities/account/roster';
 import { formatCount } from '../../../entities/text';
 import { NoticeBanner } from '../../components/NoticeBanner';
 import { Text } from '../../components/Text';
@@ -28,7 +28,8 @@ export function RosterSummary({ report, fileName, isImported }: Props) {
     { label: 'Existing', count: report.rows.length - createdCount - skippedCount, color: 'text' },
     { label: 'Skipped', count: skippedCount, color: skippedCount > 0 ? 'danger' : 'text' },
   ] as const;
-  const title = isImported ? 'Roster imported' : 'Check before importing';
+  const previewTitle = countChanges(report) > 0 ? 'Check before importing' : 'Nothing to import';
+  const title = isImported ? 'Roster imported' : previewTitle;
   useAnnouncement(title);
 
   return (

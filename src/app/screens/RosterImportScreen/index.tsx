@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 import type { PickedFile } from '../../../clients/fileClients';
-import { countOutcome, getRosterErrorMessage, type RosterReport } from '../../../entities/account/roster';
+import { countChanges, getRosterErrorMessage } from '../../../entities/account/roster';
 import { getErrorMessage } from '../../../entities/errorMessages';
 import { logError } from '../../../entities/logError';
 import { formatCount } from '../../../entities/text';
@@ -18,10 +18,6 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import type { ScreenProps } from '../../navigation/types';
 import { RosterGuide } from './RosterGuide';
 import { RosterReportList } from './RosterReportList';
-
-function countChanges(report: RosterReport): number {
-  return countOutcome(report, 'created') + countOutcome(report, 'addedToGroup');
-}
 
 export function RosterImportScreen({ navigation }: ScreenProps<'RosterImport'>) {
   const session = useSession();
