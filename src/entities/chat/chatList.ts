@@ -1,7 +1,7 @@
 import type { Collections } from '../collections';
-import { getPersonName } from '../people';
-import { createSearchPredicate, normalizeForSearch, splitWords } from '../text';
+import { createSearchPredicate, normalizeForSearch } from '../text';
 import { formatPreview } from '../threads/entries';
+import { formatAuthoredPreview } from '../threads/summary';
 import type { Chat } from './conversations';
 
 /** `message:new` does not update `lastMessageAt`, so the latest entry takes precedence. */
@@ -26,7 +26,5 @@ export function formatLastMessage(
   const entry = thread.entries.at(-1);
   if (!entry) return 'No messages yet';
   if (entry.deleted) return 'Message deleted';
-  if (entry.authorId === userId) return `You: ${formatPreview(entry)}`;
-  if (!isGroupChat) return formatPreview(entry);
-  return `${splitWords(getPersonName(people, entry.authorId))[0]}: ${formatPreview(entry)}`;
+  return isGroupChat || entry.authorId === userId ? formatAuthoredPreview(entry, people, userId) : formatPreview(entry);
 }

@@ -7,15 +7,17 @@ import { StyleSheet, View } from 'react-native';
 
 import { getPersonName } from '../../../entities/people';
 import { formatCount } from '../../../entities/text';
+import { addChatMembers } from '../../../usecases/chat/conversations';
 import { setThreadMuted } from '../../../usecases/threads/readMarkers';
 import { BackHeader } from '../../components/BackHeader';
 import { ChatAvatar } from '../../components/chat/ChatAvatar';
-import { MemberRow } from '../../components/chat/MemberRow';
-import { MissingChatScreen } from '../../components/chat/MissingChatScreen';
+import { MemberRow } from '../../components/MemberRow';
+import { MissingThreadScreen } from '../../components/threads/MissingThreadScreen';
 import { ConnectedOfflineBanner } from '../../components/ConnectedOfflineBanner';
 import { FormScrollView } from '../../components/FormScrollView';
 import { ListRow } from '../../components/ListRow';
 import { ListSection } from '../../components/ListSection';
+import { PeopleSheet } from '../../components/PeopleSheet';
 import { Screen } from '../../components/Screen';
 import { SwitchRow } from '../../components/SwitchRow';
 import { Text } from '../../components/Text';
@@ -23,9 +25,9 @@ import { useSession } from '../../contexts/SessionContext';
 import { useCollection } from '../../hooks/useCache';
 import { useChat } from '../../hooks/useChat';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useOtherPeople } from '../../hooks/useOtherPeople';
 import type { ScreenProps } from '../../navigation/types';
 import { spacing } from '../../styles/metrics';
-import { AddPeopleSheet } from './AddPeopleSheet';
 import { LeaveSheet } from './LeaveSheet';
 import { RenameSheet } from './RenameSheet';
 
@@ -34,10 +36,11 @@ export function ChatSettingsScreen({ route, navigation }: ScreenProps<'ChatSetti
   const isOnline = useIsOnline();
   const people = useCollection('people');
   const chat = useChat(route.params.conversationId);
+  const candidates = useOtherPeople(chat?.conversation.memberIds);
   const [openSheet, setOpenSheet] = useState<'rename' | 'add' | 'leave'>();
   const closeSheet = () => setOpenSheet(undefined);
   const returnToList = () => navigation.popTo('Home', { screen: 'Chats' });
-  if (!chat) return <MissingChatScreen onBack={returnToList} />;
+  if (!chat) return <MissingThreadScreen noun="chat" onBack={returnToList} />;
 
   const { conversation, thread, name } = chat;
   const memberIds = [...conversation.memberIds].sort((first, second) =>
@@ -79,7 +82,15 @@ export function ChatSettingsScreen({ route, navigation }: ScreenProps<'ChatSetti
         </ListSection>
       </FormScrollView>
       <RenameSheet chat={chat} visible={openSheet === 'rename'} onClose={closeSheet} />
-      <AddPeopleSheet conversation={conversation} visible={openSheet === 'add'} onClose={closeSheet} />
+      <PeopleSheet
+        visible={openSheet === 'add'}
+        title="Add people"
+        verb="Add"
+        note="People you add can read the earlier messages."
+        people={candidates}
+        onSubmit={(addedIds) => addChatMembers(session, conversation.id, addedIds)}
+        onClose={closeSheet}
+      />
       <LeaveSheet chat={chat} visible={openSheet === 'leave'} onClose={closeSheet} onLeft={returnToList} />
     </Screen>
   );

@@ -1,21 +1,18 @@
 import SettingsIcon from '@material-symbols/svg-400/rounded/group.svg';
 import MoreIcon from '@material-symbols/svg-400/rounded/more_horiz.svg';
-import UnmuteIcon from '@material-symbols/svg-400/rounded/notifications.svg';
-import MuteIcon from '@material-symbols/svg-400/rounded/notifications_off.svg';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Chat } from '../../../entities/chat/conversations';
 import { ROLE_LABELS } from '../../../entities/roles';
 import { formatCount } from '../../../entities/text';
-import { setThreadMuted } from '../../../usecases/threads/readMarkers';
 import { ActionSheet, type SheetAction } from '../../components/ActionSheet';
 import { BackHeader } from '../../components/BackHeader';
 import { ChatAvatar } from '../../components/chat/ChatAvatar';
 import { Divider } from '../../components/Divider';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
-import { useSession } from '../../contexts/SessionContext';
+import { useMuteAction } from '../../hooks/useMuteAction';
 import { spacing } from '../../styles/metrics';
 import { MAX_COMPACT_FONT_SCALE } from '../../styles/typography';
 
@@ -30,16 +27,10 @@ function formatSubtitle({ conversation, thread, isGroupChat, partner }: Chat): s
 
 export function ConversationHeader({ chat, onBack, onOpenSettings }: Props) {
   const { thread, name, isGroupChat } = chat;
-  const session = useSession();
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const subtitle = formatSubtitle(chat);
 
-  const muteAction: SheetAction = {
-    label: thread.muted ? 'Unmute' : 'Mute',
-    description: thread.muted ? 'Get notifications from this chat again' : 'Get no notifications from this chat',
-    icon: thread.muted ? UnmuteIcon : MuteIcon,
-    onPress: () => void setThreadMuted(session, thread.id, !thread.muted),
-  };
+  const muteAction = useMuteAction(thread, 'chat');
   const settingsAction: SheetAction = {
     label: 'Group chat settings',
     description: 'Rename, add people or leave',

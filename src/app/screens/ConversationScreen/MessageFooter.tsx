@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { DeliveryStatus } from '../../../entities/chat/readState';
 import { formatTime } from '../../../entities/dates';
-import { DeliveryIcon } from '../../components/chat/DeliveryIcon';
+import { DeliveryIcon } from '../../components/threads/DeliveryIcon';
 import { Text } from '../../components/Text';
 import { spacing } from '../../styles/metrics';
 

@@ -4,7 +4,7 @@ import type { Conversation } from '../../../entities/chat/conversations';
 import { listReaderIds } from '../../../entities/chat/readState';
 import type { ThreadEntry } from '../../../entities/threads/entries';
 import { BottomSheet } from '../../components/BottomSheet';
-import { MemberRow } from '../../components/chat/MemberRow';
+import { MemberRow } from '../../components/MemberRow';
 import { Tag } from '../../components/Tag';
 
 type Props = { conversation: Conversation; entry: ThreadEntry | null; onClose: () => void };

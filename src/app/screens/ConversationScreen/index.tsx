@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import type { ThreadEntry } from '../../../entities/threads/entries';
 import { enqueueItem } from '../../../usecases/threads/items';
-import { MissingChatScreen } from '../../components/chat/MissingChatScreen';
+import { MissingThreadScreen } from '../../components/threads/MissingThreadScreen';
 import { ConnectedOfflineBanner } from '../../components/ConnectedOfflineBanner';
 import { Screen } from '../../components/Screen';
 import { Composer } from '../../components/threads/Composer';
@@ -22,7 +22,7 @@ export function ConversationScreen({ route, navigation }: ScreenProps<'Conversat
   const hasSynced = useHasSynced();
   const chat = useChat(conversationId);
   const [selectedEntry, setSelectedEntry] = useState<ThreadEntry | null>(null);
-  if (!chat || !hasSynced) return <MissingChatScreen onBack={navigation.goBack} />;
+  if (!chat || !hasSynced) return <MissingThreadScreen noun="chat" onBack={navigation.goBack} />;
 
   return (
     <Screen>

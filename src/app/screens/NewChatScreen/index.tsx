@@ -12,7 +12,7 @@ import { PersonPicker } from '../../components/PersonPicker';
 import { Screen } from '../../components/Screen';
 import { Spinner } from '../../components/Spinner';
 import { useSession } from '../../contexts/SessionContext';
-import { useChatCandidates } from '../../hooks/useChat';
+import { useOtherPeople } from '../../hooks/useOtherPeople';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { ScreenProps } from '../../navigation/types';
 import { spacing } from '../../styles/metrics';
@@ -20,7 +20,7 @@ import { spacing } from '../../styles/metrics';
 export function NewChatScreen({ navigation }: ScreenProps<'NewChat'>) {
   const session = useSession();
   const isOnline = useIsOnline();
-  const people = useChatCandidates();
+  const people = useOtherPeople();
   const opening = useMutation({ mutationFn: (personId: string) => openDirectChat(session, personId) });
 
   function openChat(personId: string): void {

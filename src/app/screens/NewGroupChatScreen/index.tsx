@@ -13,14 +13,14 @@ import { PersonPicker, toggleId } from '../../components/PersonPicker';
 import { Screen } from '../../components/Screen';
 import { TextField } from '../../components/TextField';
 import { useSession } from '../../contexts/SessionContext';
-import { useChatCandidates } from '../../hooks/useChat';
+import { useOtherPeople } from '../../hooks/useOtherPeople';
 import { useForm } from '../../hooks/useForm';
 import type { ScreenProps } from '../../navigation/types';
 import { spacing } from '../../styles/metrics';
 
 export function NewGroupChatScreen({ navigation }: ScreenProps<'NewGroupChat'>) {
   const session = useSession();
-  const people = useChatCandidates();
+  const people = useOtherPeople();
   const [requestId] = useState(createId);
   const [memberIds, setMemberIds] = useState<string[]>([]);
   const [conversationId, setConversationId] = useState<string>();
