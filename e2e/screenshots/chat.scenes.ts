@@ -1,3 +1,5 @@
+import type { Route } from '@playwright/test';
+
 import { getData } from '../support/api';
 import { captureScene } from '../support/captureScene';
 import {
@@ -137,13 +139,13 @@ test('refused message and no access', async ({ openPhone }) => {
 
 test('first load', async ({ openPhone }) => {
   const phone = await openPhone();
-  const firstSync = Promise.withResolvers<void>();
-  await phone.page.route(`${apiUrl}/sync*`, (route) => firstSync.promise.then(() => route.abort()));
+  const heldRoutes: Route[] = [];
+  await phone.page.route(`${apiUrl}/sync*`, (route) => heldRoutes.push(route));
   await phone.launch(await signInSeededUser('employee'));
   await openChatTab(phone);
   await captureScene(phone, 'list-loading');
 
-  firstSync.resolve();
+  await Promise.all(heldRoutes.map((route) => route.abort()));
   await expect(phone.page.getByText('Your chats did not load')).toBeVisible();
   await captureScene(phone, 'list-error');
 });
