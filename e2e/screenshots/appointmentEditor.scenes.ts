@@ -1,13 +1,13 @@
-import moment from 'moment';
-
+import { addDays } from '../../src/entities/dates';
 import { getData } from '../support/api';
 import { AppointmentEditor } from '../support/appointmentEditor';
+import { getDayOfNextWeek, planAppointment } from '../support/calendarViews';
 import { captureScene } from '../support/captureScene';
 import { expect, test } from '../support/fixtures';
 import { apiUrl } from '../support/settings';
 import { createUser, signInSeededUser } from '../support/users';
 
-const nextWednesday = moment().add(1, 'week').isoWeekday(3);
+const nextWednesday = getDayOfNextWeek(2);
 
 test('a new appointment and its pickers', async ({ openPhone }) => {
   const phone = await openPhone(await signInSeededUser('Michael Okafor'));
@@ -67,7 +67,7 @@ test('errors, long content and offline', async ({ openPhone }) => {
     'Title',
     'Final practical assessment for the module on programmable logic controllers and safety',
   );
-  await editor.repeatWeekly({ extraWeekdays: [], until: moment().add(3, 'months') });
+  await editor.repeatWeekly({ extraWeekdays: [], until: addDays(nextWednesday, 84) });
   await phone.goOffline();
   await editor.addInvitees('Amira', 'Jonas', 'Priya', 'Mateo', 'Fatima', 'Oksana', 'Tomasz');
   await captureScene(phone, 'offline');
@@ -75,15 +75,11 @@ test('errors, long content and offline', async ({ openPhone }) => {
 
 test('editing a series', async ({ openPhone }) => {
   const organizer = await createUser('employee', 'Nadia Farouk');
-  const start = nextWednesday.clone().hour(10).startOf('hour');
-  const body = {
+  const { id } = await planAppointment(organizer, nextWednesday, '10:00-11:30', {
     title: 'CAD practice',
     location: 'Room A 201',
-    start: start.toISOString(),
-    end: start.clone().add(90, 'minutes').toISOString(),
-    series: { intervalWeeks: 1, weekdays: [3], until: start.clone().add(8, 'weeks').format('YYYY-MM-DD') },
-  };
-  const { id } = await getData(organizer.api.POST('/appointments', { body }));
+    series: { intervalWeeks: 1, weekdays: [3], until: addDays(nextWednesday, 56) },
+  });
   const phone = await openPhone(organizer, { link: `appointments/${id}` });
   const editor = new AppointmentEditor(phone.page);
   await editor.getButton('Edit').click();
@@ -93,7 +89,7 @@ test('editing a series', async ({ openPhone }) => {
   await captureScene(phone, 'scope');
 
   await editor.getButton('This appointment').click();
-  await expect(phone.page.getByText('Changed on another device')).toBeVisible();
+  await expect(phone.page.getByText('Changed on another device', { exact: true })).toBeVisible();
   await captureScene(phone, 'conflict');
 
   await phone.page.route(`${apiUrl}/appointments/${id}`, (route) =>
@@ -101,6 +97,6 @@ test('editing a series', async ({ openPhone }) => {
   );
   await editor.pressSave();
   await editor.getButton('This appointment').click();
-  await expect(phone.page.getByText('Not saved')).toBeVisible();
+  await expect(phone.page.getByText('Not saved', { exact: true })).toBeVisible();
   await captureScene(phone, 'refused');
 });

@@ -1,5 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
-import moment, { type Moment } from 'moment';
+import moment from 'moment';
+
+import type { DayKey } from '../../src/entities/dates';
 
 /** The Appointment editor that is open in `page`. */
 export class AppointmentEditor {
@@ -13,7 +15,7 @@ export class AppointmentEditor {
     await this.page.getByRole('textbox', { name: label }).fill(text);
   }
 
-  async setDate(label: 'Start' | 'End', day: Moment): Promise<void> {
+  async setDate(label: 'Start' | 'End', day: DayKey): Promise<void> {
     await this.getButton(new RegExp(`^${label} date`)).click();
     await this.selectDay(`${label} date`, day);
   }
@@ -27,7 +29,7 @@ export class AppointmentEditor {
     await this.closeSheet();
   }
 
-  async repeatWeekly({ extraWeekdays, until }: { extraWeekdays: string[]; until: Moment }): Promise<void> {
+  async repeatWeekly({ extraWeekdays, until }: { extraWeekdays: string[]; until: DayKey }): Promise<void> {
     await this.getButton(/^Repeat/).click();
     await this.page.getByRole('tab', { name: 'Weekly' }).click();
     for (const name of extraWeekdays) await this.page.getByRole('checkbox', { name }).click();
@@ -52,15 +54,17 @@ export class AppointmentEditor {
 
   async pressSave(): Promise<void> {
     await this.getButton('Save').click();
+    // A finger leaves no hover state behind.
+    await this.page.mouse.move(0, 0);
   }
 
-  private async selectDay(sheetTitle: string, day: Moment): Promise<void> {
+  private async selectDay(sheetTitle: string, day: DayKey): Promise<void> {
     const sheet = this.page.getByRole('dialog', { name: sheetTitle });
     const shownMonth = moment(await sheet.getByText(/^\w+ \d{4}$/).textContent(), 'MMMM YYYY');
-    const monthCount = day.clone().startOf('month').diff(shownMonth, 'months');
+    const monthCount = moment(day).startOf('month').diff(shownMonth, 'months');
     const arrow = sheet.getByRole('button', { name: monthCount > 0 ? 'Next month' : 'Previous month' });
     for (let index = 0; index < Math.abs(monthCount); index += 1) await arrow.click();
-    await sheet.getByRole('radio', { name: day.format('dddd D MMMM') }).click();
+    await sheet.getByRole('radio', { name: moment(day).format('dddd D MMMM') }).click();
     await expect(sheet).toBeHidden();
   }
 }

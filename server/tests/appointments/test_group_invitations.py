@@ -1,33 +1,21 @@
 from datetime import timedelta
-from uuid import UUID
 
 import pytest
 
-from skillyard.appointments.group_invitations import detach_group, invite_group_members, uninvite_group_members
-from skillyard.change_log.transaction import begin_synced_write
 from tests.support.appointments import (
     build_appointment_body,
     create_appointment,
     create_series,
-    insert_group,
     list_appointments,
     list_notices,
     update_appointment,
 )
+from tests.support.groups import create_group, update_group_members
 
 
 @pytest.fixture
-async def group_id(runtime, employee, participant):
-    return await insert_group(runtime, members=[employee, participant])
-
-
-@pytest.fixture
-def change_membership(runtime, employee, group_id):
-    async def change(function, user):
-        async with begin_synced_write(runtime) as transaction:
-            await function(transaction, group_id=UUID(group_id), user_ids=[user.user.id], actor_id=employee.user.id)
-
-    return change
+async def group_id(employee, participant):
+    return await create_group(employee, participant)
 
 
 async def test_inviting_a_group_invites_its_other_members(employee, participant, group_id):
@@ -68,57 +56,64 @@ async def test_a_member_who_is_no_longer_invited_personally_stays_invited(employ
     assert synced["invitations"][0]["personal"] is False
 
 
-async def test_a_new_member_receives_only_future_appointments(clock, employee, editor, group_id, change_membership):
+async def test_a_new_member_receives_only_future_appointments(clock, employee, editor, group_id):
     occurrences = await create_series(employee, groupId=group_id)
     clock.advance(timedelta(days=2))
 
-    await change_membership(invite_group_members, editor)
+    await update_group_members(employee, group_id, added=[editor])
 
     assert [item["id"] for item in await list_appointments(editor)] == [item["id"] for item in occurrences[1:]]
 
 
-async def test_a_new_member_gets_one_notice_for_a_series(employee, editor, group_id, change_membership):
+async def test_a_new_member_gets_one_notice_for_a_series(employee, editor, group_id):
     await create_series(employee, groupId=group_id)
 
-    await change_membership(invite_group_members, editor)
+    await update_group_members(employee, group_id, added=[editor])
 
     assert len(await list_notices(editor, "invitation")) == 1
 
 
-async def test_a_new_member_does_not_make_the_organizers_copy_stale(employee, editor, group_id, change_membership):
+async def test_a_new_member_does_not_make_the_organizers_copy_stale(employee, editor, group_id):
     appointment = await create_appointment(employee, groupId=group_id)
-    await change_membership(invite_group_members, editor)
+    await update_group_members(employee, group_id, added=[editor])
 
     updated = await update_appointment(employee, appointment, title="CAM", inviteeIds=[], revision=1)
 
     assert len(updated["invitations"]) == 2
 
 
-async def test_a_member_who_leaves_keeps_only_past_appointments(
-    clock, employee, participant, group_id, change_membership
-):
+async def test_a_member_who_leaves_keeps_only_past_appointments(clock, employee, participant, group_id):
     occurrences = await create_series(employee, groupId=group_id)
     clock.advance(timedelta(days=2))
 
-    await change_membership(uninvite_group_members, participant)
+    await update_group_members(employee, group_id, removed=[participant])
 
     assert [item["id"] for item in await list_appointments(participant)] == [occurrences[0]["id"]]
 
 
-async def test_a_member_who_leaves_keeps_a_personal_invitation(employee, participant, group_id, change_membership):
+async def test_a_member_who_leaves_keeps_a_personal_invitation(employee, participant, group_id):
     appointment = await create_appointment(employee, groupId=group_id, inviteeIds=[participant.id])
 
-    await change_membership(uninvite_group_members, participant)
+    await update_group_members(employee, group_id, removed=[participant])
 
     assert await list_appointments(participant) == [appointment]
 
 
-async def test_detaching_a_group_turns_its_members_into_personal_invitees(runtime, employee, participant, group_id):
+async def test_a_new_group_name_reaches_the_appointment(employee, participant, group_id):
     await create_appointment(employee, groupId=group_id)
     await list_appointments(participant)
 
-    async with begin_synced_write(runtime) as transaction:
-        await detach_group(transaction, group_id=UUID(group_id))
+    await employee.client.patch(f"/groups/{group_id}", json={"name": "Electronics 27"})
+
+    [synced] = await list_appointments(participant)
+    assert synced["groupName"] == "Electronics 27"
+
+
+async def test_deleting_a_group_turns_its_members_into_personal_invitees(employee, participant, group_id):
+    await create_appointment(employee, groupId=group_id)
+    await list_appointments(participant)
+
+    await employee.client.delete(f"/groups/{group_id}")
 
     [synced] = await list_appointments(participant)
     assert (synced["groupId"], synced["invitations"][0]["personal"]) == (None, True)

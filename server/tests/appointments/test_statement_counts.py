@@ -8,11 +8,11 @@ from tests.support.appointments import (
     build_period,
     cancel_appointment,
     create_appointment,
-    insert_group,
     send_response,
     set_own_reminder,
     update_appointment,
 )
+from tests.support.groups import create_group
 
 
 async def test_statement_counts_do_not_grow_with_invitees_or_occurrences(
@@ -20,7 +20,7 @@ async def test_statement_counts_do_not_grow_with_invitees_or_occurrences(
 ):
     async def count_statements(*, invitee_count, start, until):
         members, guests = [[await create_user() for _ in range(invitee_count)] for _ in range(2)]
-        group_id = await insert_group(runtime, members=[employee, *members])
+        group_id = await create_group(employee, *members)
         membership = {"group_id": UUID(group_id), "user_ids": [guest.user.id for guest in guests], "actor_id": None}
         first = {"id": str(uuid4())}
         fields = {"groupId": group_id, "series": {"intervalWeeks": 1, "weekdays": [1, 2], "until": until}}

@@ -1,9 +1,5 @@
 from datetime import datetime, timedelta
-from uuid import UUID, uuid4
 from zoneinfo import ZoneInfo
-
-from skillyard.change_log.transaction import begin_synced_write
-from skillyard.models.groups import Group, GroupMember
 
 BERLIN = ZoneInfo("Europe/Berlin")
 TUESDAYS_IN_JANUARY = {"intervalWeeks": 1, "weekdays": [2], "until": "2027-01-26"}
@@ -56,13 +52,3 @@ async def list_appointments(user):
 
 async def list_notices(user, kind):
     return [notice for notice in await user.list_synced("notifications") if notice["kind"] == kind]
-
-
-async def insert_group(runtime, *, members):
-    """Store a group owned by the first of `members` and return its id."""
-    async with begin_synced_write(runtime) as transaction:
-        group = Group(id=uuid4(), name="Electronics 26", owner_id=UUID(members[0].id), created_at=transaction.now)
-        transaction.session.add(group)
-        await transaction.session.flush()
-        transaction.session.add_all(GroupMember(group_id=group.id, user_id=UUID(member.id)) for member in members)
-    return str(group.id)

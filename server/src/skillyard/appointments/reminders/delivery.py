@@ -19,7 +19,7 @@ from skillyard.models.appointments import PendingReminder
 from skillyard.models.notifications import NotificationKind
 from skillyard.notifications.creation import NewNotification, create_notifications
 
-BATCH_SIZE = 50
+BATCH_SIZE = 20  # Small enough to be pushed well within CLAIM_TIMEOUT.
 CLAIM_TIMEOUT = timedelta(seconds=2)
 MAX_DELAY_AFTER_START = timedelta(minutes=5)
 
