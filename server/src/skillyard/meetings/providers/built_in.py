@@ -33,9 +33,7 @@ class BuiltInProvider:
         )
         token = encode_room_token(self.runtime, claims)
         # Browsers send no fragment, which keeps the token out of access logs and Referer headers.
-        fragment = urlencode(
-            {"token": encode_room_token(self.runtime, claims), "camera": "off" if audio_only else "on"}
-        )
+        fragment = urlencode({"token": token, "camera": "off" if audio_only else "on"})
         return f"{self.runtime.settings.public_url}/rooms/{meeting.room_id}#{fragment}"
 
     async def has_room_ended(self, *, meeting: Meeting) -> bool:
