@@ -3,9 +3,9 @@ import { io } from 'socket.io-client';
 import { LocalMedia } from './media/LocalMedia';
 import { connectMesh } from './media/mesh';
 import { notifyApp } from './notifyApp';
-import type { JoinResponse, MediaState } from './protocol';
+import type { MediaState } from './protocol';
 import { maintainPresence, sendRequest } from './signaling';
-import { exitRoom, getMediaState, type RoomState, type RoomStore, showNotice } from './store';
+import { exitRoom, getMediaState, type RoomStore, showNotice } from './store';
 
 const JOIN_TIMEOUT_MS = 15_000;
 
@@ -25,34 +25,38 @@ export function startCall(store: RoomStore, { roomId, token, withCamera }: Optio
   });
   const localMedia = new LocalMedia(store);
   const mediaReady = localMedia.start({ withCamera });
-  const mesh = connectMesh(store, (signal) => sendRequest(socket, 'signal', signal).catch(ignoreLostRequest));
+  const mesh = connectMesh(store, (signal) => sendRequest(socket, 'signal', signal).catch(ignoreFailure));
 
-  function handleMuted(): void {
+  function muteWithNotice(text: string): void {
     if (!getMediaState(store.getState()).microphoneOn) return;
     localMedia.setMicrophone(false);
-    showNotice(store, 'A moderator muted you');
+    showNotice(store, text);
   }
 
-  function handleJoined({ peerId, roster }: JoinResponse): void {
-    if (!roster.peers.find(({ id }) => id === peerId)?.microphoneOn) handleMuted();
-  }
-
-  function reportMediaChange(state: RoomState, previousState: RoomState): void {
-    const [media, previousMedia] = [getMediaState(state), getMediaState(previousState)];
-    for (const name of Object.keys(media) as (keyof MediaState)[]) {
-      if (media[name] !== previousMedia[name]) {
-        sendRequest(socket, 'media', { [name]: media[name] }).catch(ignoreLostRequest);
+  function reportMediaChanges(knownMedia: MediaState): void {
+    const media = getMediaState(store.getState());
+    for (const name of ['microphoneOn', 'cameraOn'] as const) {
+      if (media[name] !== knownMedia[name]) {
+        sendRequest(socket, 'media', { [name]: media[name] }).catch(ignoreFailure);
       }
     }
+  }
+
+  /** Makes up for a lost request or event. When in doubt, the microphone is off. */
+  function reconcileMedia(listedMedia: MediaState): void {
+    if (!listedMedia.microphoneOn) muteWithNotice('You are muted');
+    reportMediaChanges(listedMedia);
   }
 
   function reportFailure(request: Promise<unknown>): void {
     request.catch(() => showNotice(store, 'That did not work. Please try again.'));
   }
 
-  maintainPresence(socket, store, { roomId, token, mediaReady, onJoined: handleJoined });
+  maintainPresence(socket, store, { roomId, token, mediaReady, onMediaListed: reconcileMedia });
   socket.on('signal', mesh.receiveSignal);
-  socket.on('muted', handleMuted);
+  socket.on('muted', () => muteWithNotice('A moderator muted you'));
+  document.addEventListener('visibilitychange', keepScreenAwake);
+  keepScreenAwake();
   void mediaReady.then(() => {
     setTimeout(() => store.getState().ownPeerId ?? exitRoom(store, 'unreachable'), JOIN_TIMEOUT_MS);
   });
@@ -65,7 +69,7 @@ export function startCall(store: RoomStore, { roomId, token, withCamera }: Optio
       localMedia.stop();
       notifyApp(state.exitReason === 'left' ? 'leave' : 'closed');
     } else if (state.ownPeerId) {
-      reportMediaChange(state, previousState);
+      reportMediaChanges(getMediaState(previousState));
     }
   });
 
@@ -80,5 +84,10 @@ export function startCall(store: RoomStore, { roomId, token, withCamera }: Optio
   };
 }
 
-/** A peer link offers again after a lost signal, and the next join reports the media state. */
-function ignoreLostRequest(): void {}
+/** A browser releases the lock whenever the page is hidden. Not every WebView has the API. */
+function keepScreenAwake(): void {
+  if ('wakeLock' in navigator && !document.hidden) navigator.wakeLock.request('screen').catch(ignoreFailure);
+}
+
+/** For what is optional or repeated later: a peer link offers again, and a heartbeat reconciles the media state. */
+function ignoreFailure(): void {}

@@ -1,6 +1,13 @@
 import type { Socket } from 'socket.io-client';
 
-import { type Acknowledgement, type JoinResponse, REFUSAL_CODES, type Requests, type Roster } from './protocol';
+import {
+  type Acknowledgement,
+  type HeartbeatResponse,
+  type MediaState,
+  REFUSAL_CODES,
+  type Requests,
+  type Roster,
+} from './protocol';
 import { applyRoster, exitRoom, getMediaState, type RoomStore } from './store';
 
 export const HEARTBEAT_INTERVAL_MS = 5000;
@@ -33,7 +40,8 @@ type Options = {
   token: string;
   /** The first join waits for this, so that it reports the real state of the microphone and the camera. */
   mediaReady: Promise<void>;
-  onJoined(response: JoinResponse): void;
+  /** Receives the server's record of this peer's devices, unless they changed while the request was under way. */
+  onMediaListed(media: MediaState): void;
 };
 
 /** Joins on every new connection and then sends heartbeats. Any failure except a refusal starts a new connection. */
@@ -50,17 +58,27 @@ export function maintainPresence(socket: Socket, store: RoomStore, options: Opti
     }
   }
 
-  function runRequest(send: () => Promise<void>): void {
+  function runRequest(send: () => Promise<HeartbeatResponse>): void {
+    const tracksAtStart = store.getState().localTracks;
     send().then(
-      () => {
+      ({ roster, iceServers }) => {
+        store.setState({ iceServers });
+        applyRoster(store, roster);
+        const { ownPeerId, localTracks } = store.getState();
+        const ownPeer = roster.peers.find(({ id }) => id === ownPeerId);
+        if (ownPeer && localTracks === tracksAtStart) options.onMediaListed(ownPeer);
+
         clearTimeout(heartbeatTimer);
-        heartbeatTimer = setTimeout(() => runRequest(sendHeartbeat), HEARTBEAT_INTERVAL_MS);
+        heartbeatTimer = setTimeout(
+          () => runRequest(() => sendRequest(socket, 'heartbeat', null)),
+          HEARTBEAT_INTERVAL_MS,
+        );
       },
       (error) => handleFailure(error instanceof RequestError ? error.code : undefined),
     );
   }
 
-  async function sendJoin(): Promise<void> {
+  async function sendJoin(): Promise<HeartbeatResponse> {
     await options.mediaReady;
     const body = { roomId: options.roomId, token, ...getMediaState(store.getState()) };
     const response = await sendRequest(socket, 'join', body);
@@ -73,13 +91,7 @@ export function maintainPresence(socket: Socket, store: RoomStore, options: Opti
       startedAt: Date.now() - response.elapsedSeconds * 1000,
       iceServers: response.iceServers,
     });
-    options.onJoined(response);
-  }
-
-  async function sendHeartbeat(): Promise<void> {
-    const { roster, iceServers } = await sendRequest(socket, 'heartbeat', null);
-    store.setState({ iceServers });
-    applyRoster(store, roster);
+    return response;
   }
 
   socket.on('connect', () => runRequest(sendJoin));

@@ -6,7 +6,7 @@ export type ExitReason = RefusalCode | 'left' | 'microphone_unavailable' | 'unre
 
 export type Tracks = { audioTrack: MediaStreamTrack | null; videoTrack: MediaStreamTrack | null };
 
-export type RemoteMedia = Tracks & { isConnected: boolean };
+export type RemoteMedia = Tracks & { status: 'connecting' | 'connected' | 'failing' };
 
 export type RoomState = {
   exitReason: ExitReason | null;

@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import { captureScene } from '../support/captureScene';
 import { expect } from '../support/fixtures';
 import {
@@ -65,9 +67,11 @@ test('a moderator in the room', async ({ openPhone, openRoomPage }) => {
   const phone = await openPhone(trainer, { link: `appointments/${source.sourceId}` });
   const room = getRoom(phone);
 
+  const pages: Page[] = [];
+
   async function addParticipants(startIndex: number, endIndex: number) {
     for (const participant of participants.slice(startIndex, endIndex)) {
-      await openRoomPage(await requestJoinUrl(participant, source, { audioOnly: startIndex > 0 }));
+      pages.push(await openRoomPage(await requestJoinUrl(participant, source, { audioOnly: startIndex > 0 })));
       await expect(getTile(room, participant)).toBeVisible();
     }
     await expect(room.getByText('Connecting…')).toHaveCount(0, { timeout: 45_000 });
@@ -82,13 +86,15 @@ test('a moderator in the room', async ({ openPhone, openRoomPage }) => {
 
   await room.getByRole('button', { name: 'Turn camera off' }).click();
   await room.getByRole('button', { name: 'Mute', exact: true }).click();
+  await pages[0]?.getByRole('button', { name: 'Turn camera off' }).click();
   await addParticipants(1, 3);
   await room.getByRole('button', { name: 'People' }).click();
   await room.getByRole('button', { name: 'Mute Priya Sharma' }).click();
   await room.getByRole('button', { name: 'Close' }).click();
   await captureScene(phone, 'room-four');
 
-  await addParticipants(3, 7);
+  const sockets = await Promise.all(participants.slice(3).map((participant) => joinWithoutPage(participant, source)));
+  await expect(room.getByText('8 people')).toBeVisible();
   await captureScene(phone, 'room-eight');
 
   await room.getByRole('button', { name: 'People' }).click();
@@ -104,6 +110,7 @@ test('a moderator in the room', async ({ openPhone, openRoomPage }) => {
   await room.getByRole('button', { name: 'End for everyone' }).click();
   await expect(room.getByText('The meeting has ended')).toBeVisible();
   await captureScene(phone, 'room-ended');
+  sockets.forEach((socket) => socket.disconnect());
 });
 
 test('an attendee in the room', async ({ openPhone, openRoomPage }) => {
@@ -114,7 +121,8 @@ test('an attendee in the room', async ({ openPhone, openRoomPage }) => {
   const trainerPage = await openRoomPage(await requestJoinUrl(trainer, source, { audioOnly: true }));
   const phone = await openPhone(attendee, { link: `appointments/${source.sourceId}` });
   const room = getRoom(phone);
-  const network = await createSwitchableNetwork(phone.page);
+  const network = createSwitchableNetwork();
+  await network.attach(phone.page);
   await phone.launch(undefined, { link: `appointments/${source.sourceId}` });
   await expect(phone.page.getByRole('button', { name: 'Join meeting' }).last()).toBeVisible();
 

@@ -63,24 +63,27 @@ export async function expectPlayingVideo(tile: Locator): Promise<void> {
   await expect.poll(countFrames).toBeGreaterThan(initialFrameCount + 3);
 }
 
-/** Occupies a place in the room with a bare socket, which sends no media. */
+/** Joins the room with a bare socket, which sends no media. The caller disconnects it. */
 export async function joinWithoutPage(user: TestUser, source: MeetingSource): Promise<Socket> {
   const { origin, pathname, hash } = new URL(await requestJoinUrl(user, source));
   const socket = io(`${origin}/room`, { transports: ['websocket'], forceNew: true, reconnection: false });
   const token = new URLSearchParams(hash.slice(1)).get('token');
   await socket.emitWithAck('join', { roomId: pathname.split('/').pop(), token, microphoneOn: true, cameraOn: false });
+  const heartbeatTimer = setInterval(() => socket.emit('heartbeat'), 5000);
+  socket.on('disconnect', () => clearInterval(heartbeatTimer));
   return socket;
 }
 
-/** Lets a test cut and restore the WebSockets of every document that `page` loads from now on. */
-export async function createSwitchableNetwork(page: Page) {
+/** Lets a test cut and restore the WebSockets of every document that a page loads after `attach`. */
+export function createSwitchableNetwork() {
   let isConnected = true;
   const routes: WebSocketRoute[] = [];
-  await page.routeWebSocket(/socket\.io/, async (route) => {
-    if (isConnected) routes.push(route, route.connectToServer());
-    else await route.close();
-  });
   return {
+    attach: (page: Page) =>
+      page.routeWebSocket(/socket\.io/, async (route) => {
+        if (isConnected) routes.push(route, route.connectToServer());
+        else await route.close();
+      }),
     disconnect(): void {
       isConnected = false;
       routes.splice(0).forEach((route) => void route.close());

@@ -61,17 +61,13 @@ export function PeopleSheet({ ownPeer, otherPeers, call, onClose }: Props) {
 }
 
 function PersonRow({ peer, name, children }: { peer: Peer; name: string; children?: ComponentChildren }) {
-  const details = [
-    peer.isModerator ? 'Moderator' : 'Attendee',
-    !peer.microphoneOn && 'Muted',
-    !peer.isConnected && 'Reconnecting',
-  ];
+  const details = [peer.isModerator ? 'Moderator' : 'Attendee', !peer.microphoneOn && 'Muted'];
   return (
     <li>
       <Avatar peer={peer} />
       <div>
-        <strong>{name}</strong>
-        <p>{details.filter(Boolean).join(' · ')}</p>
+        <strong class="truncated">{name}</strong>
+        <p class="truncated">{peer.isConnected ? details.filter(Boolean).join(' · ') : 'Reconnecting…'}</p>
       </div>
       {children}
     </li>

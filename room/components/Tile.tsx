@@ -1,14 +1,15 @@
 import { useLayoutEffect, useRef } from 'preact/hooks';
 
 import type { Peer } from '../protocol';
-import type { Tracks } from '../store';
+import type { RemoteMedia, Tracks } from '../store';
 import { Avatar } from './Avatar';
 import { Icon } from './Icon';
 
 type Props = Partial<Tracks> & {
   peer: Peer;
   label: string;
-  isConnecting?: boolean;
+  status: RemoteMedia['status'];
+  hasModeratorTag?: boolean;
   isMirrored?: boolean;
   isSpeaking?: boolean;
 };
@@ -22,33 +23,27 @@ function useTrack<Element extends HTMLMediaElement>(track: MediaStreamTrack | nu
 }
 
 /** Sound has an element of its own, because a video element stays silent until it has a frame. */
-export function Tile({ peer, label, audioTrack, videoTrack, isConnecting, isMirrored, isSpeaking }: Props) {
+export function Tile({ peer, label, audioTrack, videoTrack, status, hasModeratorTag, isMirrored, isSpeaking }: Props) {
+  const hasVideo = peer.cameraOn && status === 'connected';
   const audioRef = useTrack<HTMLAudioElement>(audioTrack);
-  const videoRef = useTrack<HTMLVideoElement>(peer.cameraOn && !isConnecting ? videoTrack : null);
+  const videoRef = useTrack<HTMLVideoElement>(hasVideo ? videoTrack : null);
 
   return (
     <li class="tile" aria-label={peer.name} data-speaking={isSpeaking && peer.microphoneOn}>
       <Avatar peer={peer} />
-      <video
-        ref={videoRef}
-        hidden={!peer.cameraOn || isConnecting}
-        data-mirrored={isMirrored}
-        autoplay
-        playsInline
-        muted
-      />
+      <video ref={videoRef} hidden={!hasVideo} data-mirrored={isMirrored} autoplay playsInline muted />
       <audio ref={audioRef} autoplay muted={!peer.microphoneOn} />
-      {isConnecting && (
+      {status !== 'connected' && (
         <p class="tile-label tile-status">
           <span class="spinner" />
-          Connecting…
+          {status === 'failing' ? 'Poor connection' : 'Connecting…'}
         </p>
       )}
       <p class="tile-label">
         {!peer.microphoneOn && <Icon name="microphoneOff" label="Muted" />}
         <span class="truncated">
           <bdi>{label}</bdi>
-          {peer.isModerator && ' · Moderator'}
+          {hasModeratorTag && ' · Moderator'}
         </span>
       </p>
     </li>

@@ -15,9 +15,10 @@ export function TileGrid({ state, ownPeer, otherPeers }: Props) {
             key={peer.id}
             peer={peer}
             label={getShortName(peer, otherPeers)}
+            hasModeratorTag={peer.isModerator}
             audioTrack={media?.audioTrack}
             videoTrack={media?.videoTrack}
-            isConnecting={!media?.isConnected}
+            status={media?.status ?? 'connecting'}
             isSpeaking={peer.id === state.speakingPeerId && otherPeers.length > 1}
           />
         );
@@ -25,6 +26,7 @@ export function TileGrid({ state, ownPeer, otherPeers }: Props) {
       <Tile
         key="own"
         peer={ownPeer}
+        status="connected"
         label="You"
         videoTrack={state.localTracks.videoTrack}
         isMirrored={state.facingMode === 'user'}

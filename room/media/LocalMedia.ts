@@ -7,12 +7,14 @@ const VIDEO_CONSTRAINTS = { width: 640, height: 480, frameRate: 24 };
 export class LocalMedia {
   /** Stays open while muted, because reopening it interrupts the call's sound on phones. */
   private microphoneTrack: MediaStreamTrack | undefined;
+  private isCameraRequested = false;
   private isOpeningDevice = false;
 
   constructor(private readonly store: RoomStore) {}
 
   /** Falls back to the microphone alone. Without a microphone it exits the room. */
   async start({ withCamera }: { withCamera: boolean }): Promise<void> {
+    this.isCameraRequested = withCamera;
     if (withCamera && (await this.openDevices({ audio: AUDIO_CONSTRAINTS, video: this.getVideoConstraints() }))) return;
 
     if (!(await this.openDevices({ audio: AUDIO_CONSTRAINTS }))) {
@@ -32,6 +34,7 @@ export class LocalMedia {
   }
 
   setCamera(isOn: boolean): void {
+    this.isCameraRequested = isOn;
     // Phones cannot open a second camera while the first is running.
     this.store.getState().localTracks.videoTrack?.stop();
     if (isOn) {
@@ -78,7 +81,13 @@ export class LocalMedia {
 
     for (const track of stream.getTracks()) {
       const name = track.kind === 'audio' ? 'audioTrack' : 'videoTrack';
-      if (name === 'audioTrack') this.microphoneTrack = track;
+      if (name === 'audioTrack') {
+        this.microphoneTrack = track;
+      } else if (!this.isCameraRequested) {
+        // The user turned the camera off while it was opening.
+        track.stop();
+        continue;
+      }
       // Another app can take a device away.
       track.onended = () => this.publishTracks({ [name]: null });
       this.publishTracks({ [name]: track });

@@ -10,6 +10,8 @@ export const STATE_TIMEOUTS_MS: Partial<Record<RTCPeerConnectionState, number>> 
   failed: 1000,
 };
 
+const MAX_SILENT_RETRY_COUNT = 2;
+
 export type Outbound = Tracks & { videoEncoding: RTCRtpEncodingParameters };
 
 type Options = {
@@ -27,6 +29,7 @@ type Options = {
  */
 export class PeerLink {
   private attempt = 0;
+  private lastConnectedAttempt = 0;
   private connection: RTCPeerConnection | undefined;
   private earlyCandidates: RTCIceCandidateInit[] = [];
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
@@ -38,10 +41,12 @@ export class PeerLink {
   }
 
   getRemoteMedia(): RemoteMedia {
+    const isFailing = this.attempt - this.lastConnectedAttempt > MAX_SILENT_RETRY_COUNT;
+    const pendingStatus = isFailing ? 'failing' : 'connecting';
     return {
       audioTrack: this.findTransceiver('audio')?.receiver.track ?? null,
       videoTrack: this.findTransceiver('video')?.receiver.track ?? null,
-      isConnected: this.connection?.connectionState === 'connected',
+      status: this.connection?.connectionState === 'connected' ? 'connected' : pendingStatus,
     };
   }
 
@@ -123,10 +128,12 @@ export class PeerLink {
     };
     connection.ontrack = this.options.onChange;
     connection.onconnectionstatechange = () => {
+      if (connection.connectionState === 'connected') this.lastConnectedAttempt = attempt;
       this.scheduleRetry(STATE_TIMEOUTS_MS[connection.connectionState]);
       this.updateOutbound().catch(console.warn);
       this.options.onChange();
     };
+    this.options.onChange();
     return connection;
   }
 

@@ -71,6 +71,13 @@
   grid-template-columns: minmax(0, 1fr);
 }
 
+@media (max-height: 640px) {
+  /* Keeps the avatar clear of the name. */
+  .tile {
+    padding-bottom: 24px;
+  }
+}
+
 /* With an odd number of tiles, the first takes the spare cell. */
 .tile:first-child:nth-last-child(odd) {
   grid-column: 1 / -1;
@@ -104,6 +111,7 @@
 
 .tile video {
   position: absolute;
+  inset: 0;
   width: 100%;
   height: 100%;
   object-fit: cover;

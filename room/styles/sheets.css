@@ -11,7 +11,8 @@
 }
 
 .sheet::backdrop {
-  background: var(--scrim);
+  background: var(--backgroundGrouped);
+  opacity: 0.8;
 }
 
 @media (prefers-reduced-motion: no-preference) {
@@ -73,6 +74,10 @@
   min-width: 0;
   margin-left: 8px;
   line-height: 1.3;
+}
+
+.people strong {
+  display: block;
 }
 
 .people p {

@@ -48,7 +48,7 @@ async def test_media_change_leaves_the_other_device_alone(moderator, attendee):
 
 
 async def test_leaving_removes_the_peer_at_once(moderator, attendee):
-    await attendee.client.disconnect()
+    await attendee.leave()
 
     assert await wait_for_removal(moderator, after=attendee) == ["Michael Okafor"]
 

@@ -54,6 +54,10 @@ class RoomSocket(RecordingSocket):
             pass
         return roster
 
+    async def leave(self):
+        """Send Socket.IO's DISCONNECT packet. The client's own `disconnect` closes the WebSocket before sending it."""
+        await self.client.eio.send(f"1{ROOM_NAMESPACE},")
+
     async def drop_connection(self):
-        """Close the WebSocket without saying goodbye, as a network change does."""
+        """Close the WebSocket without a DISCONNECT packet, as a network change does."""
         await self.client.eio.ws.close()

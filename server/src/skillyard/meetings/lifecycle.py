@@ -52,7 +52,7 @@ async def end_meeting(transaction: SyncedTransaction, *, meeting: Meeting) -> No
     if ended_id is None:
         return
     record_deletion(transaction, collection=Collection.MEETINGS, scope_id=meeting.source_id, entity_id=meeting.id)
-    await delete_notifications(transaction, condition=Notification.key == _get_notification_key(meeting))
+    await _withdraw_notifications(transaction, meeting=meeting)
     transaction.after_commit.append(partial(select_provider(transaction.runtime).close_room, meeting=meeting))
 
 
@@ -77,6 +77,13 @@ async def _notify_other_members(transaction: SyncedTransaction, *, meeting: Meet
         for recipient_id in recipient_ids
     ]
     await create_notifications(transaction, notifications=notifications)
+
+
+async def _withdraw_notifications(transaction: SyncedTransaction, *, meeting: Meeting) -> None:
+    # Present and former members. Naming them lets the query use an index.
+    member_ids = select(ScopeMember.user_id).where(ScopeMember.scope_id == meeting.source_id)
+    condition = Notification.user_id.in_(member_ids) & (Notification.key == _get_notification_key(meeting))
+    await delete_notifications(transaction, condition=condition)
 
 
 def _get_notification_key(meeting: Meeting) -> str:
