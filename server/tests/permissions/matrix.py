@@ -1,8 +1,11 @@
 """One entry for each operation id of the OpenAPI file: who may call it, and a request that is valid for them."""
 
+import json
 from dataclasses import dataclass
+from string import Template
 
 from dev.users import DEV_PASSWORD
+from skillyard.main.api import create_api
 from tests.permissions.callers import (
     ADMINS,
     ANYONE,
@@ -25,6 +28,22 @@ class Entry:
     body: dict | None = None
     file: bytes | None = None
     allowed_status: int | None = None  # Default: the operation's documented success status.
+
+    def get_files(self):
+        return {"file": self.file} if self.file else None
+
+
+OPERATIONS = {
+    operation["operationId"]: (method, int(min(operation["responses"])))
+    for path_item in create_api().openapi()["paths"].values()
+    for method, operation in path_item.items()
+}
+
+
+async def fill_placeholders(resources, entry):
+    template = Template(json.dumps([entry.url, entry.body]))
+    values = {name: await getattr(resources, f"create_{name}")() for name in template.get_identifiers()}
+    return json.loads(template.substitute(values))
 
 
 MATRIX = {

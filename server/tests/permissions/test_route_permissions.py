@@ -1,23 +1,7 @@
-import json
-from string import Template
-
 import pytest
 
-from skillyard.main.api import create_api
 from tests.permissions.callers import ANYONE, SIGNED_IN
-from tests.permissions.matrix import MATRIX
-
-OPERATIONS = {
-    operation["operationId"]: (method, int(min(operation["responses"])))
-    for path_item in create_api().openapi()["paths"].values()
-    for method, operation in path_item.items()
-}
-
-
-async def fill_placeholders(resources, entry):
-    template = Template(json.dumps([entry.url, entry.body]))
-    values = {name: await getattr(resources, f"create_{name}")() for name in template.get_identifiers()}
-    return json.loads(template.substitute(values))
+from tests.permissions.matrix import MATRIX, OPERATIONS, fill_placeholders
 
 
 async def send_request(resources, anonymous_client, *, caller_name, method, entry):
@@ -25,10 +9,10 @@ async def send_request(resources, anonymous_client, *, caller_name, method, entr
     caller = resources.users.get(caller_name)
     resources.caller = caller or resources.owner
     url, body = await fill_placeholders(resources, entry)
-    files = {"file": entry.file} if entry.file else None
 
     await resources.set_active(resources.users["deactivated"], is_active=False)
-    response = await (caller.client if caller else anonymous_client).request(method, url, json=body, files=files)
+    client = caller.client if caller else anonymous_client
+    response = await client.request(method, url, json=body, files=entry.get_files())
     await resources.set_active(resources.users["deactivated"], is_active=True)
     return response.status_code
 
