@@ -11,9 +11,10 @@ import psutil
 import pytest
 
 from dev.processes import run_server_process
+from dev.programs import wait_until
 from skillyard.main.migrations import migrate_database
 from tests.support.images import encode_image
-from tests.support.programs import run_postgres_cluster, wait_until
+from tests.support.programs import run_postgres_cluster
 from tests.support.smtp import SmtpServer
 from tests.support.sockets import RecordingSocket
 

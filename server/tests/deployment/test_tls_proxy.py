@@ -6,7 +6,7 @@ import aiohttp
 import pytest
 
 from dev.processes import find_free_port, run_server_process
-from tests.support.programs import run_listening_program
+from dev.programs import run_listening_program
 from tests.support.sockets import RecordingSocket
 
 pytestmark = pytest.mark.deployment

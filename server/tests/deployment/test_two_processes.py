@@ -1,7 +1,7 @@
 import pytest
 
 from dev.processes import find_free_port, run_server_process
-from tests.support.programs import run_redis
+from dev.programs import run_redis
 from tests.support.sockets import RecordingSocket
 
 pytestmark = pytest.mark.deployment

@@ -1,50 +1,13 @@
-"""Runs the system programs that the deployment tests need, each on its own loopback port."""
+"""Runs a PostgreSQL cluster that a deployment test can crash."""
 
-import asyncio
 import os
 import shutil
 import subprocess
 import tempfile
-from contextlib import asynccontextmanager, contextmanager
+from contextlib import contextmanager
 from pathlib import Path
 
 from dev.processes import find_free_port
-
-
-async def wait_until(get_value, *, timeout_seconds=30):
-    """Return the first truthy result of the coroutine function `get_value`."""
-    async with asyncio.timeout(timeout_seconds):
-        while not (value := await get_value()):  # noqa: ASYNC110 (another process changes the value)
-            await asyncio.sleep(0.1)
-    return value
-
-
-@asynccontextmanager
-async def run_listening_program(*command, port):
-    async def is_listening():
-        try:
-            _, writer = await asyncio.open_connection("127.0.0.1", port)
-        except OSError:
-            return False
-        writer.close()
-        return True
-
-    process = await asyncio.create_subprocess_exec(*command, stdout=subprocess.DEVNULL)
-    try:
-        await wait_until(is_listening)
-        yield
-    finally:
-        process.terminate()
-        await process.wait()
-
-
-@asynccontextmanager
-async def run_redis():
-    port = find_free_port()
-    async with run_listening_program(
-        "redis-server", "--bind", "127.0.0.1", "--port", str(port), "--save", "", port=port
-    ):
-        yield f"redis://127.0.0.1:{port}"
 
 
 class PostgresCluster:
