@@ -37,9 +37,7 @@ test('a response made offline survives a restart and is sent after the reconnect
   await phone.goOnline();
 
   const getAppointment = () =>
-    getData(
-      participant.api.GET('/appointments/{appointment_id}', { params: { path: { appointment_id: appointment.id } } }),
-    );
+    getData(participant.api.GET('/appointments/{id}', { params: { path: { id: appointment.id } } }));
   await expect.poll(getAppointment).toMatchObject({ invitations: [{ response: 'accepted' }] });
 });
 

@@ -8,8 +8,15 @@ import { loadWriteQueue, type WriteQueue } from './writeQueue';
 
 const USERS_PREFIX = 'users/';
 
-/** What this phone has shown and acknowledged. `notices` is null until the first sync after a sign-in. */
-type NotificationLog = { notices: NoticeLog | null; reminders: ReminderLog; acknowledgedIds: string[] };
+/** What this phone has shown and acknowledged since the sign-in. */
+type NotificationLog = {
+  /** Epoch milliseconds. */
+  startedAt: number | null;
+  /** Null until the first sync is complete. */
+  notices: NoticeLog | null;
+  reminders: ReminderLog;
+  acknowledgedIds: string[];
+};
 
 /** Everything that the phone stores for one user. */
 export type UserStores = {
@@ -39,6 +46,7 @@ export async function loadUserStores(storage: KeyValueStorage, userId: string): 
     loadWriteQueue(namespaces.queue),
     loadPersistedRecord<Record<string, unknown>>(namespaces.drafts, {}),
     loadPersistedRecord<NotificationLog>(namespaces.notificationLog, {
+      startedAt: null,
       notices: null,
       reminders: {},
       acknowledgedIds: [],

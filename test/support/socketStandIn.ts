@@ -27,10 +27,10 @@ export async function startSocketStandIn(isValidToken: (token: unknown) => boole
     next(isValidToken(socket.handshake.auth.token) ? undefined : new Error('not_authenticated')),
   );
   server.on('connection', (socket) =>
-    socket.onAny((event: string, payload: never, sendAcknowledgement?: (acknowledgement: unknown) => void) => {
+    socket.onAny((event: string, payload: unknown, sendAcknowledgement?: (acknowledgement: unknown) => void) => {
       receivedEvents.push({ event, payload });
       const acknowledger = acknowledgers.get(event);
-      const acknowledgement = acknowledger ? acknowledger(payload) : payload;
+      const acknowledgement = acknowledger ? acknowledger(payload as never) : payload;
       if (acknowledgement !== undefined) sendAcknowledgement?.(acknowledgement);
     }),
   );

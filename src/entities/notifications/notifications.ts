@@ -26,6 +26,12 @@ export function listUnreadNotifications({
   );
 }
 
+/** Returns the keys of the notifications that the server created at or after `since`, in epoch milliseconds. */
+export function getKeysSince({ collections }: Pick<Snapshot, 'collections'>, since: number): Set<string> {
+  const notifications = [...collections.notifications.values()];
+  return new Set(notifications.filter(({ createdAt }) => Date.parse(createdAt) >= since).map(({ key }) => key));
+}
+
 function hasSameWallClock(instant: string, timeZone: string): boolean {
   const options = { timeZone, hour: '2-digit', minute: '2-digit', hourCycle: 'h23' } as const;
   return new Date(instant).toLocaleTimeString('en-GB', options) === formatTime(instant);

@@ -30,6 +30,9 @@ export function createNotificationUpdater(getSession: () => Session): () => Prom
   let lastReminderInputs: unknown[] | null = null;
 
   async function updateNotifications(session: Session): Promise<void> {
+    const { notificationLog } = session;
+    if (notificationLog.store.getState().startedAt === null) await notificationLog.setValue('startedAt', Date.now());
+
     const { pushGateway } = session.clients;
     const hasPermission = (await pushGateway.getPermission()) === 'granted';
     const isExact = await pushGateway.canScheduleExactTriggers();

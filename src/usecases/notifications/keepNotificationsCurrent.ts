@@ -9,10 +9,14 @@ const CHECK_INTERVAL_MS = 60_000;
 export function keepNotificationsCurrent(session: Session): Unsubscribe {
   const { cache, queue, socket, clients } = session;
   const update = (): void => void session.updateNotifications();
-  const cacheNotification = (notification: Notification): void =>
-    void cache.putEntities('notifications', [notification]);
 
-  socket.on('notification:new', cacheNotification);
+  function receiveNotification(notification: Notification): void {
+    void cache.putEntities('notifications', [notification]);
+    // A reminder comes with no other change, and a whole centre can receive one in the same second.
+    if (notification.kind !== 'reminder') void session.synchronize();
+  }
+
+  socket.on('notification:new', receiveNotification);
   const timer = setInterval(update, CHECK_INTERVAL_MS);
   const subscriptions = [
     cache.store.subscribe(update),
@@ -22,7 +26,7 @@ export function keepNotificationsCurrent(session: Session): Unsubscribe {
   update();
 
   return () => {
-    socket.off('notification:new', cacheNotification);
+    socket.off('notification:new', receiveNotification);
     clearInterval(timer);
     subscriptions.forEach((unsubscribe) => unsubscribe());
   };

@@ -2,7 +2,11 @@ import { listChatNotices } from '../../entities/chat/notices';
 import { listGroupNotices } from '../../entities/groups/notices';
 import { listNewsNotices } from '../../entities/news/notices';
 import type { Notice } from '../../entities/notifications/notice';
-import { listUnreadNotifications } from '../../entities/notifications/notifications';
+import {
+  APPOINTMENT_UPDATE_KINDS,
+  getKeysSince,
+  listUnreadNotifications,
+} from '../../entities/notifications/notifications';
 import { reconcileNotices } from '../../entities/notifications/reconcileNotices';
 import { listServerNotices } from '../../entities/notifications/serverNotices';
 import { getNotificationSettings } from '../../entities/notifications/settings';
@@ -11,11 +15,11 @@ import { enqueueWrite } from '../queue/enqueueWrite';
 import { getSnapshot, type Session } from '../session/session';
 import { submitNotice } from './submitNotice';
 
-/** Tells the server which notifications have reached the user, which cancels their e-mails. */
+/** Tells the server which of the notifications that it would mail have reached the user. */
 async function acknowledgeNotifications(session: Session, snapshot: Snapshot): Promise<void> {
   const { acknowledgedIds } = session.notificationLog.store.getState();
   const openIds = listUnreadNotifications(snapshot)
-    .filter(({ acknowledgedAt }) => acknowledgedAt === null)
+    .filter(({ kind, acknowledgedAt }) => APPOINTMENT_UPDATE_KINDS.includes(kind) && acknowledgedAt === null)
     .map(({ id }) => id);
   const notificationIds = openIds.filter((id) => !acknowledgedIds.includes(id));
   if (notificationIds.length === 0) return;
@@ -33,14 +37,12 @@ export async function updateNotices(session: Session, { hasPermission }: { hasPe
   const { pushGateway, appState } = session.clients;
   const snapshot = getSnapshot(session);
   const { disabledKinds } = getNotificationSettings(snapshot);
-  const previousLog = session.notificationLog.store.getState().notices;
+  const { notices: previousLog, startedAt } = session.notificationLog.store.getState();
   const threadNotices = [...listChatNotices(snapshot), ...listGroupNotices(snapshot), ...listNewsNotices(snapshot)];
-  const recentKeys = [...snapshot.collections.notifications.values()]
-    .filter(({ createdAt }) => Date.parse(createdAt) >= session.openedAt)
-    .map(({ key }) => key);
+  const recentKeys = getKeysSince(snapshot, startedAt ?? 0);
 
   function isSilent(notice: Notice): boolean {
-    const isFromBeforeSignIn = previousLog === null && !recentKeys.includes(notice.id);
+    const isFromBeforeSignIn = previousLog === null && !recentKeys.has(notice.id);
     const isOnScreen = threadNotices.includes(notice) && appState.isActive() && notice.link === session.currentLink;
     return !hasPermission || disabledKinds.includes(notice.kind) || isFromBeforeSignIn || isOnScreen;
   }

@@ -1,3 +1,4 @@
+import { getKeysSince } from '../../entities/notifications/notifications';
 import { reconcileReminders } from '../../entities/notifications/reconcileReminders';
 import { listReminders } from '../../entities/notifications/reminders';
 import { getSnapshot, type Session } from '../session/session';
@@ -11,12 +12,13 @@ export async function updateReminders(
   const { pushGateway } = session.clients;
   const pendingTriggers = await pushGateway.listTriggers();
   const snapshot = getSnapshot(session);
+  const { reminders: previousLog, startedAt } = session.notificationLog.store.getState();
 
   const { cancelIds, display, schedule, log } = reconcileReminders({
     reminders: options.hasPermission ? listReminders(snapshot) : [],
     pendingTriggers,
-    log: session.notificationLog.store.getState().reminders,
-    sentIds: new Set([...snapshot.collections.notifications.values()].map(({ key }) => key)),
+    log: previousLog,
+    sentIds: getKeysSince(snapshot, startedAt ?? 0),
     isExact: options.isExact,
     isLaunch: options.isLaunch,
     now: snapshot.now,

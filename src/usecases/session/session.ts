@@ -28,8 +28,6 @@ export type Session = UserStores & {
   activeThreads: Map<string, Promise<void>>;
   /** The deep link path of the screen in front. */
   currentLink: string | null;
-  /** Epoch milliseconds. */
-  openedAt: number;
   uploads: ImageUploads;
   isClosed: boolean;
   /** Resolves when a sync that started after the call has ended. A failure is reported through `connection`. */
@@ -54,7 +52,6 @@ export async function openSession(
     connection: createStore<{ isOnline: boolean }>(() => ({ isOnline: true })),
     activeThreads: new Map(),
     currentLink: null,
-    openedAt: Date.now(),
     uploads: createImageUploads(),
     isClosed: false,
     synchronize: coalesceCalls(() => synchronizeCache(session)),

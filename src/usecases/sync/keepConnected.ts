@@ -5,14 +5,7 @@ import type { Session } from '../session/session';
 import { createRetryTimer } from './retryTimer';
 
 /** After each of these the server has a change, or a 401, that only a sync delivers. */
-const SYNC_EVENTS = [
-  'appointment:changed',
-  'badge:update',
-  'notification:new',
-  'session:ended',
-  'sync:available',
-  'disconnect',
-] as const;
+const SYNC_EVENTS = ['appointment:changed', 'badge:update', 'session:ended', 'sync:available', 'disconnect'] as const;
 
 /** The one path for launch, reconnection and retry: resend the queue, then sync. */
 function resumeSession(session: Session): void {

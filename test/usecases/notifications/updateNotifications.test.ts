@@ -62,6 +62,41 @@ test('notifications from before the sign-in do not alert', async () => {
   expect(notifications.getState().history).toEqual([]);
 });
 
+describe("the server's reminder for an appointment without a trigger", () => {
+  const startSeconds = Math.floor(Date.now() / 1000) + 600;
+  const appointment = buildAppointment({ start: new Date(startSeconds * 1000).toISOString(), end: '2099-01-01T10:00' });
+  const key = `reminder:${appointment.id}:${startSeconds}:15`;
+
+  test('is displayed without any request to the server', async () => {
+    const { session, server, clients, notifications } = await startNotifiedSession({
+      upserts: { appointments: [appointment] },
+    });
+    await connectSession(session);
+    await session.synchronize();
+    const fetchSpy = jest.spyOn(clients.server, 'fetch');
+
+    server.socket.emit('notification:new', buildNotification({ kind: 'reminder', key }));
+    await waitUntil(() => expect(notifications.getState().history).toMatchObject([{ id: key }]));
+    await session.updateNotifications();
+
+    expect(fetchSpy).not.toHaveBeenCalled();
+  });
+
+  test('does not alert when it dates from before the sign-in', async () => {
+    const reminder = buildNotification({
+      kind: 'reminder',
+      key,
+      createdAt: new Date(Date.now() - MINUTE_MS).toISOString(),
+    });
+
+    const { notifications } = await startNotifiedSession({
+      upserts: { appointments: [appointment], notifications: [reminder] },
+    });
+
+    expect(notifications.getState().history).toEqual([]);
+  });
+});
+
 test('a kind that is switched off does not alert', async () => {
   const notificationSettings = { disabledKinds: ['changed' as const], emailEnabled: true };
   const app = await startNotifiedSession({ account: { ...account, notificationSettings } });
