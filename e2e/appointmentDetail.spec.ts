@@ -1,7 +1,7 @@
 import type { Appointment } from '../src/entities/appointments/appointment';
 import { addDays } from '../src/entities/dates';
 import { getData } from './support/api';
-import { getDayOfNextWeek, getInstant, planAppointment } from './support/calendarViews';
+import { getDayOfNextWeek, getInstant, planAppointment, relaunchAfterSaving } from './support/calendarViews';
 import { expect, test } from './support/fixtures';
 import { createUser, type TestUser } from './support/users';
 
@@ -48,7 +48,7 @@ test('a response given offline survives a restart and is sent after reconnecting
   await page.getByRole('button', { name: 'This appointment' }).click();
   await expect(page.getByText('1 declined')).toBeVisible();
 
-  await phone.launch(undefined, { link });
+  await relaunchAfterSaving(phone, { link });
   await expect(page.getByText('Pending', { exact: true })).toBeVisible();
   await phone.goOnline();
 

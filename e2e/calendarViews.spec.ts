@@ -1,5 +1,13 @@
 import { addDays, addMonths, formatLongDate, getDateParts } from '../src/entities/dates';
-import { getDayOfNextWeek, getEntry, getInstant, planAppointment, relaunchAt, swipe } from './support/calendarViews';
+import {
+  getDayOfNextWeek,
+  getEntry,
+  getInstant,
+  planAppointment,
+  relaunchAfterSaving,
+  relaunchAt,
+  swipe,
+} from './support/calendarViews';
 import { expect, test } from './support/fixtures';
 import type { Phone } from './support/Phone';
 import { createUser, type TestUser } from './support/users';
@@ -55,7 +63,7 @@ test('the week view is remembered after a restart', async () => {
   await phone.page.getByRole('tab', { name: 'Week' }).click();
   await expect(getEntry(phone, 'CAD practice')).toBeVisible();
 
-  await phone.launch();
+  await relaunchAfterSaving(phone);
 
   await expect(phone.page.getByRole('tab', { name: 'Week', selected: true })).toBeVisible();
 });
@@ -92,7 +100,7 @@ test('a free slot of the week creates an appointment at that time', async () => 
 
 test('an offline launch shows the cached appointments', async () => {
   await phone.goOffline();
-  await phone.launch();
+  await relaunchAfterSaving(phone);
 
   await getDayButton(phone, tuesday).click();
 

@@ -44,7 +44,12 @@ test('first load and an empty calendar', async ({ openPhone }) => {
   await captureScene(phone, 'week-loading');
 
   await phone.page.unrouteAll();
+  await phone.goOffline();
   await phone.launch();
+  await expect(phone.page.getByText('Your calendar did not load')).toBeVisible();
+  await captureScene(phone, 'load-failed');
+
+  await phone.goOnline();
   await expect(phone.page.getByText('No appointments')).toBeVisible();
   await captureScene(phone, 'week-empty');
 });

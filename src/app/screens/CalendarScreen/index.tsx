@@ -5,13 +5,16 @@ import { StyleSheet, View } from 'react-native';
 import { getMonthStart, getWeekStart, toDayKey } from '../../../entities/dates';
 import { isEmployee } from '../../../entities/people';
 import { ConnectedOfflineBanner } from '../../components/ConnectedOfflineBanner';
+import { ErrorState } from '../../components/ErrorState';
 import { FloatingButton } from '../../components/FloatingButton';
 import { Screen } from '../../components/Screen';
 import { useCalendarEntries } from '../../hooks/useAppointments';
 import { useHasSynced } from '../../hooks/useCache';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useNow } from '../../hooks/useNow';
 import { usePreference } from '../../hooks/usePreference';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import type { TabParams } from '../../navigation/types';
 import { CalendarHeader } from './CalendarHeader';
 import { FailedWrites } from './FailedWrites';
@@ -27,6 +30,8 @@ export function CalendarScreen({ route }: Props) {
   const canCreate = isEmployee(useCurrentUser().role);
   const entries = useCalendarEntries();
   const isLoading = !useHasSynced();
+  const isOnline = useIsOnline();
+  const { refreshing, onRefresh } = usePullToRefresh();
   const nowMs = useNow().getTime();
   const selection = useDaySelection(toDayKey(nowMs));
   const [view, setView] = usePreference('calendarView');
@@ -44,6 +49,32 @@ export function CalendarScreen({ route }: Props) {
   );
   const viewProps = { entries, selection, nowMs, isLoading, onOpenAppointment: openAppointment };
 
+  function renderView() {
+    if (isLoading && !isOnline) {
+      return (
+        <ErrorState
+          title="Your calendar did not load"
+          message="Check your connection."
+          onRetry={onRefresh}
+          retrying={refreshing}
+        />
+      );
+    }
+    if (view === 'month') return <MonthView {...viewProps} />;
+    return (
+      <WeekView
+        {...viewProps}
+        onOpenDay={(day) => {
+          selectDay(day);
+          setView('month');
+        }}
+        onCreate={
+          canCreate ? (start) => navigation.navigate('AppointmentEditor', { start: start.toISOString() }) : undefined
+        }
+      />
+    );
+  }
+
   return (
     <Screen hasTabBar>
       <CalendarHeader
@@ -55,22 +86,7 @@ export function CalendarScreen({ route }: Props) {
       <ConnectedOfflineBanner />
       <FailedWrites />
       <View style={styles.content}>
-        {view === 'month' ? (
-          <MonthView {...viewProps} />
-        ) : (
-          <WeekView
-            {...viewProps}
-            onOpenDay={(day) => {
-              selectDay(day);
-              setView('month');
-            }}
-            onCreate={
-              canCreate
-                ? (start) => navigation.navigate('AppointmentEditor', { start: start.toISOString() })
-                : undefined
-            }
-          />
-        )}
+        {renderView()}
         {!isTodayShown && <TodayButton onPress={() => selectDay(today)} />}
         {canCreate && (
           <FloatingButton
