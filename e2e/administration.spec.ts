@@ -1,4 +1,10 @@
-import { chooseRosterFile, openAddUsersAction, openUserActions, pressSheetButton } from './support/administration';
+import {
+  chooseRosterFile,
+  openAddUsersAction,
+  openUserActions,
+  pressSheetButton,
+  readAppStorage,
+} from './support/administration';
 import { listMails } from './support/api';
 import { expect, test } from './support/fixtures';
 import { createUser } from './support/users';
@@ -51,9 +57,8 @@ test('a roster saved by Excel is previewed, imported and not imported twice', as
 test('deactivation signs the phone out at once and clears its cache', async ({ openPhone }) => {
   const user = await createUser('participant', 'Dorian Leaver');
   const { page } = await openPhone(user, { link: 'profile' });
-  const readStorage = () => page.evaluate(() => JSON.stringify(sessionStorage));
   const adminPhone = await openPhone(await createUser('admin', 'Cached Administrator'), { link: 'admin' });
-  await expect.poll(readStorage).toContain('Cached Administrator');
+  await expect.poll(() => readAppStorage(page)).toContain('Cached Administrator');
 
   await openUserActions(adminPhone, 'Dorian Leaver');
   await pressSheetButton(adminPhone, 'Deactivate');
@@ -61,7 +66,7 @@ test('deactivation signs the phone out at once and clears its cache', async ({ o
   await pressSheetButton(adminPhone, 'Deactivate');
 
   await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
-  await expect.poll(readStorage).not.toContain('Cached Administrator');
+  await expect.poll(() => readAppStorage(page)).not.toContain('Cached Administrator');
 });
 
 test('a role change applies without signing in again', async ({ openPhone }) => {

@@ -1,4 +1,4 @@
-import { pressSheetButton } from './support/administration';
+import { pressSheetButton, readAppStorage } from './support/administration';
 import { getData, listMails } from './support/api';
 import { getBubble, sendMessages, startDirectChat } from './support/chat';
 import { expect, test } from './support/fixtures';
@@ -43,7 +43,9 @@ test('acceptance check 12: after a deletion the participant cannot sign in and t
   await expect(getBubble(employeePhone, 'I am leaving the course')).toBeHidden();
   await expect(getBubble(employeePhone, 'All the best')).toBeVisible();
   await expect(getBubble(employeePhone, 'Deleted user')).toBeVisible();
-  await expect.poll(() => listMails(participant.email)).toMatchObject([{ subject: /has been deleted/ }]);
+  await expect
+    .poll(() => listMails(participant.email))
+    .toMatchObject([{ subject: 'Your Skillyard data has been deleted' }]);
 });
 
 test('deleting the sender of two unread messages clears the badge and the stored copies', async ({ openPhone }) => {
@@ -51,14 +53,13 @@ test('deleting the sender of two unread messages clears the badge and the stored
   const recipient = await createUser('participant', 'Amira Yilmaz');
   await sendMessages(sender, await startDirectChat(sender, recipient), ['Unread one', 'Unread two']);
   const { page } = await openPhone(recipient);
-  const readStorage = () => page.evaluate(() => JSON.stringify(sessionStorage));
   await expect(page.getByRole('tab', { name: 'Chat, 2 new' })).toBeVisible();
-  await expect.poll(readStorage).toContain('Unread two');
+  await expect.poll(() => readAppStorage(page)).toContain('Unread two');
 
   await eraseUser(sender);
 
   await expect(page.getByRole('tab', { name: 'Chat', exact: true })).toBeVisible();
-  await expect.poll(readStorage).not.toMatch(/Unread (one|two)|Sven Sender/);
+  await expect.poll(() => readAppStorage(page)).not.toMatch(/Unread (one|two)|Sven Sender/);
 });
 
 test('a rejection shows its reason and unlocks the action', async ({ openPhone }) => {

@@ -12,8 +12,8 @@ function pickCsvFile(): Promise<PickedFile | null> {
   });
 }
 
-async function saveDownload({ url, token, fileName }: Download): Promise<'saved'> {
-  const response = await fetch(url, { headers: { Authorization: `Bearer ${token}` } }).catch(() => {
+async function saveDownload({ url, token, fileName, signal }: Download): Promise<'saved'> {
+  const response = await fetch(url, { headers: { Authorization: `Bearer ${token}` }, signal }).catch(() => {
     throw new ApiError({ code: 'no_connection', status: null });
   });
   if (!response.ok) throw createResponseError(response.status, null);

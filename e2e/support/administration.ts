@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import type { Phone } from './Phone';
 
 export async function chooseRosterFile({ page }: Phone, content: string | Buffer, name = 'intake.csv'): Promise<void> {
@@ -20,4 +22,10 @@ export async function openUserActions({ page }: Phone, displayName: string): Pro
 export async function openAddUsersAction(phone: Phone, label: 'New user' | 'Import roster'): Promise<void> {
   await phone.page.getByRole('button', { name: 'Add users' }).click();
   await pressSheetButton(phone, new RegExp(`^${label}`));
+}
+
+/** Returns every value that the app has stored on the phone, as one text. */
+export async function readAppStorage(page: Page): Promise<string> {
+  const { origins } = await page.context().storageState({ indexedDB: true });
+  return JSON.stringify(origins);
 }

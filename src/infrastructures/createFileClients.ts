@@ -32,12 +32,13 @@ async function pickCsvFile(): Promise<PickedFile | null> {
   };
 }
 
-async function downloadToPath({ url, token }: Download, path: string): Promise<void> {
-  const response = await BlobUtil.config({ path, overwrite: true, timeout: REQUEST_TIMEOUT_MS })
-    .fetch('GET', url, { Authorization: `Bearer ${token}` })
-    .catch(() => {
-      throw new ApiError({ code: 'no_connection', status: null });
-    });
+async function downloadToPath({ url, token, signal }: Download, path: string): Promise<void> {
+  const headers = { Authorization: `Bearer ${token}` };
+  const task = BlobUtil.config({ path, overwrite: true, timeout: REQUEST_TIMEOUT_MS }).fetch('GET', url, headers);
+  signal.addEventListener('abort', () => task.cancel());
+  const response = await task.catch(() => {
+    throw new ApiError({ code: 'no_connection', status: null });
+  });
   const { status } = response.info();
   if (status !== 200) throw createResponseError(status, null);
 }

@@ -56,7 +56,7 @@ def test_unicode_file_keeps_every_name(name, encoding):
 
 
 @pytest.mark.parametrize("encoding", ["cp1252", "cp1250", "cp1254"])
-@pytest.mark.parametrize("name", ["Jürgen Weiß", "Ömer Çelik", "Józef Król"])
+@pytest.mark.parametrize("name", ["Jürgen Weiß", "Ömer Çelik", "María Król"])
 def test_windows_file_keeps_letters_that_its_code_pages_share(name, encoding):
     row = parse_one_row(f"name;email\n{name};a@example.org", encoding)
 
@@ -118,10 +118,20 @@ def test_invalid_row_names_its_number_and_cause(line, expected_problem):
         (b"name,email\n\n", "roster_empty"),
         (b"name,email,E-Mail\nNora,a@example.org,b@example.org", "roster_duplicate_column"),
         (b"PK\x03\x04\x14\x00\x06\x00[Content_Types].xml", "roster_not_text"),
+        ("name,email\nNora,a@example.org".encode("utf-16")[:-1], "roster_not_text"),
         (b"name,email\n" + b"Nora,a@example.org\n" * 5001, "roster_too_many_rows"),
         (b"name,email" + b"\n" * 200_000, "roster_too_many_rows"),
     ],
-    ids=["empty", "no header", "only a header", "two address columns", "xlsx", "5,001 rows", "200,000 lines"],
+    ids=[
+        "empty",
+        "no header",
+        "only a header",
+        "two address columns",
+        "xlsx",
+        "truncated UTF-16",
+        "5,001 rows",
+        "200,000 lines",
+    ],
 )
 def test_unreadable_file_is_refused_with_its_cause(content, expected_code):
     with pytest.raises(ApplicationError) as refusal:

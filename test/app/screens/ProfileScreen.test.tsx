@@ -108,6 +108,18 @@ describe('download', () => {
     expect(await screen.findByText('No connection')).toBeOnTheScreen();
   });
 
+  test('Cancel aborts a running download', async () => {
+    const { clients } = await renderProfile();
+    const saveDownload = jest.spyOn(clients.files, 'saveDownload').mockReturnValue(new Promise(() => {}));
+    await pressButton('Download my data');
+    await pressButton('Download');
+    await screen.findByRole('button', { name: 'Download', busy: true });
+
+    await pressButton('Cancel');
+
+    expect(saveDownload.mock.lastCall?.[0].signal.aborted).toBe(true);
+  });
+
   test('cancelling the system dialog does not claim a save', async () => {
     const { clients } = await renderProfile();
     jest.spyOn(clients.files, 'saveDownload').mockResolvedValue('cancelled');

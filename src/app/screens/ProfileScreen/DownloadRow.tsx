@@ -1,5 +1,5 @@
 import DownloadIcon from '@material-symbols/svg-400/rounded/download.svg';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { toDayKey } from '../../../entities/dates';
 import { ListRow } from '../../components/ListRow';
@@ -13,13 +13,16 @@ export function DownloadRow() {
   const isOnline = useIsOnline();
   const showToast = useToast();
   const [isOpen, setIsOpen] = useState(false);
+  const abortController = useRef<AbortController>(null);
 
   async function downloadData(): Promise<void> {
+    abortController.current = new AbortController();
     const outcome = await clients.files.saveDownload({
       url: `${clients.server.url}/profile/export`,
       token: credentials.token,
       fileName: `skillyard-data-${toDayKey(Date.now())}.zip`,
       mimeType: 'application/zip',
+      signal: abortController.current.signal,
     });
     if (outcome === 'saved') showToast('Your data is saved');
   }
@@ -33,6 +36,7 @@ export function DownloadRow() {
         message="You get one zip file with your account details, appointments, messages, posts and photos, and you choose where to save it. With many photos, Wi-Fi is best."
         confirmLabel="Download"
         sendRequest={downloadData}
+        abortRequest={() => abortController.current?.abort()}
         onClose={() => setIsOpen(false)}
       />
     </>
