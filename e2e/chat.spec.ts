@@ -33,7 +33,9 @@ test('acceptance check 7: a HEIC photo is stored as JPEG and the recipient sees 
   expect(message?.images).toMatchObject([{ mime: 'image/jpeg', width: 640, height: 480 }]);
 });
 
-test('acceptance check 8: a message written offline is pending and arrives after reconnecting', async ({ openPhone }) => {
+test('acceptance check 8: a message written offline is pending and arrives after reconnecting', async ({
+  openPhone,
+}) => {
   const { amira, michael, link } = await createDirectChat();
   const sender = await openPhone(amira, { link });
   const recipient = await openPhone(michael, { link });
@@ -109,7 +111,8 @@ test('reading on one device clears the badge and the notification on another', a
   const phone = await openPhone(amira);
   await expect(phone.page.getByText('No appointments').first()).toBeVisible();
   await sendMessages(michael, conversationId, ['Room B 114']);
-  const countDisplayed = () => phone.page.evaluate(() => window.phone.controls.notifications.getState().displayed.length);
+  const countDisplayed = () =>
+    phone.page.evaluate(() => window.phone.controls.notifications.getState().displayed.length);
   await expect(phone.page.getByRole('tab', { name: 'Chat, 1 new' })).toBeVisible();
   await expect.poll(countDisplayed).toBe(1);
 

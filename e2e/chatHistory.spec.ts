@@ -14,7 +14,9 @@ async function createLongChat(readCount = 120) {
   const conversationId = await startDirectChat(amira, michael);
   const messages = await sendMessages(michael, conversationId, buildNumberedTexts('Note', 120));
   const body = { readSequence: messages[readCount - 1]?.sequence };
-  await getData(amira.api.PATCH('/read-markers/{thread_id}', { params: { path: { thread_id: conversationId } }, body }));
+  await getData(
+    amira.api.PATCH('/read-markers/{thread_id}', { params: { path: { thread_id: conversationId } }, body }),
+  );
   return { amira, michael, conversationId, messages, link: `conversations/${conversationId}` };
 }
 
@@ -47,7 +49,9 @@ test('deleting a message before the loaded history leaves no gap', async ({ open
   const { amira, michael, messages, link } = await createLongChat();
   const phone = await openPhone(amira, { link });
   await expect(getBubble(phone, 'Note 120')).toBeInViewport();
-  const deletionSync = phone.page.waitForResponse(async (response) => (await response.text()).includes('"deleted":true'));
+  const deletionSync = phone.page.waitForResponse(async (response) =>
+    (await response.text()).includes('"deleted":true'),
+  );
   await getData(michael.api.DELETE('/messages/{message_id}', { params: { path: { message_id: messages[2]!.id } } }));
   await deletionSync;
 

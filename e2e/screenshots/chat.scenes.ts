@@ -30,6 +30,7 @@ test('list and 1:1 conversation', async ({ openPhone }) => {
   const phone = await openPhone(await signInSeededUser('participant'));
   await openChatTab(phone);
   await expect(phone.page.getByText('Exam study circle')).toBeVisible();
+  await expect(phone.notificationBanners).toHaveCount(0, { timeout: 15_000 });
   await captureScene(phone, 'list');
 
   await pressButton(phone, /^Michael Okafor/);
@@ -51,6 +52,7 @@ test('group chat and its settings', async ({ openPhone }) => {
   await openChatTab(phone);
   await pressButton(phone, /^Exam study circle/);
   await expect(getBubble(phone, 'Who has the formula sheet?')).toBeVisible();
+  await expect(phone.notificationBanners).toHaveCount(0, { timeout: 15_000 });
   await captureScene(phone, 'group-chat');
 
   await pressButton(phone, 'More');
@@ -107,6 +109,7 @@ test('long content and message actions', async ({ openPhone }) => {
   await openMessageActions(phone, 'Wrong chat');
   await captureScene(phone, 'message-actions');
   await pressButton(phone, 'Delete message');
+  await captureScene(phone, 'delete-message');
   await pressButton(phone, 'Delete');
   await expect(getBubble(phone, 'Message deleted')).toBeVisible();
   await captureScene(phone, 'long-content');
@@ -127,7 +130,9 @@ test('refused message and no access', async ({ openPhone }) => {
   await phone.goOffline();
   await writeMessage(phone, 'Good luck at the new company!');
   const admin = await signInSeededUser('admin');
-  await getData(admin.api.PATCH('/users/{user_id}', { params: { path: { user_id: leaver.id } }, body: { active: false } }));
+  await getData(
+    admin.api.PATCH('/users/{user_id}', { params: { path: { user_id: leaver.id } }, body: { active: false } }),
+  );
   await phone.goOnline();
   await expect(phone.page.getByText('Not sent').filter({ visible: true })).toBeVisible();
   await captureScene(phone, 'refused');

@@ -29,6 +29,18 @@ test('opening the conversation marks it as read', async () => {
   await waitFor(() => expect(chatServer.markers.get(conversation.id)?.readSequence).toBe(7));
 });
 
+test('typing re-renders no bubble', async () => {
+  const message = buildMessage(conversation, { senderId: account.id });
+  const { session } = await openConversation({ messages: [message] });
+  await session.synchronize();
+  // Each render of a bubble builds a new style array.
+  const styleBefore: unknown = (await screen.findByText('Hello')).props.style;
+
+  await userEvent.type(screen.getByLabelText('Message'), 'Thanks');
+
+  expect(screen.getByText('Hello').props.style).toBe(styleBefore);
+});
+
 test('text over 4,000 characters is stopped and kept', async () => {
   await openConversation();
 
@@ -49,11 +61,13 @@ test('an emoji counts as one character', async () => {
 
 test('a message that cannot be stored returns to the composer', async () => {
   const { storage } = await openConversation();
-  jest.spyOn(console, 'error').mockImplementationOnce(() => undefined);
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
   await fireEvent.changeText(screen.getByLabelText('Message'), 'Keep me');
   const { setMany } = storage;
   storage.setMany = (entries) =>
-    Object.keys(entries).some((key) => key.includes('/queue/')) ? Promise.reject(new Error('ENOSPC')) : setMany(entries);
+    Object.keys(entries).some((key) => key.includes('/queue/'))
+      ? Promise.reject(new Error('ENOSPC'))
+      : setMany(entries);
 
   await userEvent.press(screen.getByRole('button', { name: 'Send' }));
 

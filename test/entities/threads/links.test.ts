@@ -22,5 +22,9 @@ test.each(['file:///etc/hosts', 'javascript:alert(1)', 'skillyard://admin', 'It 
 test('the segments add up to the text', () => {
   const text = 'Line one\n\n<b>example.org</b> مرحباً 😀';
 
-  expect(splitLinks(text).map((segment) => segment.text).join('')).toBe(text);
+  expect(
+    splitLinks(text)
+      .map((segment) => segment.text)
+      .join(''),
+  ).toBe(text);
 });

@@ -52,7 +52,10 @@ async function runSteps(steps: Step[]): Promise<void> {
     conversation: buildConversation([account.id, createId()]),
     writtenTexts: [] as string[],
   }));
-  let app = await startSession({ account, upserts: { conversations: threads.map(({ conversation }) => conversation) } });
+  let app = await startSession({
+    account,
+    upserts: { conversations: threads.map(({ conversation }) => conversation) },
+  });
   const chatServer = startChatServer(app);
 
   function expectEachMessageShownOnceInOrder(): void {

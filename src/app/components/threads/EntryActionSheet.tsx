@@ -2,10 +2,11 @@ import CopyIcon from '@material-symbols/svg-400/rounded/content_copy.svg';
 import DeleteIcon from '@material-symbols/svg-400/rounded/delete.svg';
 import { useState } from 'react';
 
-import type { ThreadEntry } from '../../../entities/threads/entries';
+import { formatPreview, type ThreadEntry } from '../../../entities/threads/entries';
 import { useClients } from '../../contexts/RootContext';
 import { ActionSheet, type SheetAction } from '../ActionSheet';
 import { ConfirmationSheet } from '../ConfirmationSheet';
+import { Text } from '../Text';
 import { useToast } from '../Toast';
 
 type Props = {
@@ -54,7 +55,9 @@ export function EntryActionSheet({ entry, noun, canDelete, extraActions = [], on
         confirmLabel="Delete"
         onConfirm={confirmDeletion}
         onClose={() => setEntryToDelete(null)}
-      />
+      >
+        {entryToDelete && <Text numberOfLines={3}>“{formatPreview(entryToDelete)}”</Text>}
+      </ConfirmationSheet>
     </>
   );
 }

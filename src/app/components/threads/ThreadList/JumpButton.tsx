@@ -9,7 +9,12 @@ import { Icon } from '../../Icon';
 import { Text } from '../../Text';
 import { Touchable } from '../../Touchable';
 
-type Props = { direction: 'up' | 'down'; newCount: number; onPress: () => void };
+type Props = {
+  direction: 'up' | 'down';
+  newCount: number; /** Set when there may be more new entries than are loaded. */
+  isMinimum?: boolean;
+  onPress: () => void;
+};
 
 const DIRECTIONS = {
   up: { icon: UpIcon, label: 'Jump to first unread' },
@@ -17,20 +22,17 @@ const DIRECTIONS = {
 };
 
 /** Floats over the edge of the list that `direction` points to. */
-export function JumpButton({ direction, newCount, onPress }: Props) {
+export function JumpButton({ direction, newCount, isMinimum = false, onPress }: Props) {
   const styles = useStyles();
   const { icon, label } = DIRECTIONS[direction];
+  const countLabel = `${newCount}${isMinimum ? '+' : ''} new`;
   return (
     <View style={[styles.frame, styles[direction]]}>
-      <Touchable
-        aria-label={newCount > 0 ? `${newCount} new. ${label}` : label}
-        onPress={onPress}
-        style={styles.button}
-      >
+      <Touchable aria-label={newCount > 0 ? `${countLabel}. ${label}` : label} onPress={onPress} style={styles.button}>
         <Icon source={icon} size={22} color="accent" />
         {newCount > 0 && (
           <Text variant="label" color="accent" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} style={styles.count}>
-            {newCount} new
+            {countLabel}
           </Text>
         )}
       </Touchable>

@@ -49,5 +49,5 @@ export function ThreadRow({ entry, previous, next, firstNewId, renderEntry }: Pr
 }
 
 const styles = StyleSheet.create({
-  failure: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
+  failure: { marginHorizontal: spacing.lg, marginTop: spacing.xs, marginBottom: spacing.md },
 });

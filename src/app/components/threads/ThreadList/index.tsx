@@ -90,7 +90,7 @@ export function ThreadList({ thread, fetchPage, renderEntry, emptyState }: Props
         contentContainerStyle={styles.content}
       />
       {firstNewVisibility === 'above' && newEntries.length > 0 && (
-        <JumpButton direction="up" newCount={newEntries.length} onPress={jumpToFirstNew} />
+        <JumpButton direction="up" newCount={newEntries.length} isMinimum={!isComplete} onPress={jumpToFirstNew} />
       )}
       {!isAtEnd && (
         <JumpButton
