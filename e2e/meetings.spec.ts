@@ -11,7 +11,7 @@ async function createGroupOfTwo() {
   const group = await getData(
     trainer.api.POST('/groups', { body: { name: 'Electronics 26', memberIds: [trainee.id] } }),
   );
-  return { trainer, trainee, link: `groups/${group.id}` };
+  return { trainer, trainee, groupId: group.id, link: `groups/${group.id}` };
 }
 
 function getButton(page: Page, name: string) {
@@ -40,6 +40,15 @@ test('the other members are notified once when a meeting starts', async ({ openP
 
   await expect(traineePhone.notificationBanners).toContainText(['Meeting started: Electronics 26']);
   expect(await traineePhone.listNotifications()).toHaveLength(1);
+});
+
+test('someone who is not a member gets no link', async () => {
+  const { groupId } = await createGroupOfTwo();
+  const stranger = await createUser('admin', 'Rita Evans');
+
+  const { error } = await stranger.api.POST('/meetings', { body: { sourceType: 'group', sourceId: groupId } });
+
+  expect(error?.code).toBe('no_access');
 });
 
 test('ending a meeting returns to its appointment, which offers a new one', async ({ openPhone }) => {

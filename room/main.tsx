@@ -37,6 +37,7 @@ for (const [name, color] of Object.entries(darkColors)) {
 
 const roomId = location.pathname.split('/').pop() ?? '';
 const fragment = new URLSearchParams(location.hash.slice(1));
+document.documentElement.style.fontSize = `${Number(fragment.get('fontScale') ?? 1) * 100}%`;
 // Keeps the token out of the browser's history.
 history.replaceState(null, '', location.pathname);
 

@@ -153,6 +153,31 @@ test('an attendee in the room', async ({ openPhone, openRoomPage }) => {
   await captureScene(phone, 'room-removed');
 });
 
+test('the room with 200% text', async ({ openPhone }) => {
+  const trainer = await createUser('employee', 'Markus Olsen');
+  const participants = await createParticipants(CLASS_NAMES.slice(0, 3));
+  const source = await createAppointmentSource(trainer, participants, 'Electronics 26');
+  const sockets = await Promise.all(participants.map((participant) => joinWithoutPage(participant, source)));
+  const phone = await openPhone(trainer, { link: `appointments/${source.sourceId}` });
+  const room = getRoom(phone);
+
+  // The room takes the text size when it opens, so every variant of these scenes has large text.
+  await phone.setFontScale(2);
+  await pressMeetingButton(phone);
+  await room.getByRole('button', { name: 'Turn camera off' }).click();
+  await captureScene(phone, 'room-large-text');
+
+  await room.getByRole('button', { name: 'People' }).click();
+  await captureScene(phone, 'room-large-text-people');
+
+  await room.getByRole('button', { name: 'Close' }).click();
+  await room.getByRole('button', { name: 'Leave' }).click();
+  await room.getByRole('button', { name: 'End for everyone' }).click();
+  await expect(room.getByText('The meeting has ended')).toBeVisible();
+  await captureScene(phone, 'room-large-text-ended');
+  sockets.forEach((socket) => socket.disconnect());
+});
+
 test('a full room', async ({ openPhone }) => {
   const trainer = await createUser('employee', 'Markus Olsen');
   const participants = await createParticipants(['Alma Young', 'Ben Carter', ...CLASS_NAMES]);

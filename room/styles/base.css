@@ -21,8 +21,6 @@
 }
 
 html {
-  /* Makes `rem` follow the text size setting on iOS. Android's WebView scales text by itself. */
-  font: -apple-system-body;
   height: 100%;
 }
 

@@ -36,6 +36,8 @@ export function RoomWebView({ url, backgroundColor, onLoad, onError, onEvent }: 
       mediaPlaybackRequiresUserAction={false}
       mediaCapturePermissionGrantType="grantIfSameHostElsePrompt"
       applicationNameForUserAgent={USER_AGENT_SUFFIX}
+      // The page applies the text size setting itself, with the limits that its tiles need.
+      textZoom={100}
       bounces={false}
       overScrollMode="never"
       injectedJavaScript={FORWARD_EVENTS_SCRIPT}

@@ -1,4 +1,4 @@
-import { classifyNavigation } from '../../../src/entities/meetings/roomNavigation';
+import { addFontScale, classifyNavigation } from '../../../src/entities/meetings/roomNavigation';
 
 const joinUrl = 'https://meet.centre.example/bigbluebutton/api/join?meetingID=1';
 
@@ -20,6 +20,16 @@ test.each([
 
 test('an origin matches as a browser writes it', () => {
   expect(classifyNavigation('https://centre.example/rooms/1', 'https://Centre.example:443/rooms/1')).toBe('allow');
+});
+
+test('the built-in room is told the text size', () => {
+  expect(addFontScale('https://centre.example/rooms/1#token=a', 2)).toBe(
+    'https://centre.example/rooms/1#token=a&fontScale=2',
+  );
+});
+
+test('a signed BigBlueButton link stays unchanged', () => {
+  expect(addFontScale(joinUrl, 2)).toBe(joinUrl);
 });
 
 test('the logout address of BigBlueButton exits the room', () => {

@@ -1,10 +1,10 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 
 import { REQUEST_TIMEOUT_MS } from '../../../clients/api';
 import type { RoomEvent } from '../../../entities/meetings/roomEvents';
-import { BLANK_URL } from '../../../entities/meetings/roomNavigation';
+import { addFontScale, BLANK_URL } from '../../../entities/meetings/roomNavigation';
 import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 import { useClients } from '../../contexts/RootContext';
 import { useTheme } from '../../styles/theme';
@@ -20,6 +20,8 @@ export function Room({ joinUrl, onRetry }: Props) {
   const navigation = useNavigation();
   const { RoomView } = useClients().meetings;
   const { colors } = useTheme();
+  // Computed once, because a change would reload the page.
+  const [roomUrl] = useState(() => addFontScale(joinUrl, PixelRatio.getFontScale()));
   const [phase, setPhase] = useState<Phase>('loading');
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
   usePreventRemove(phase === 'inCall', ({ data }) => setBlockedAction(data.action));
@@ -45,7 +47,7 @@ export function Room({ joinUrl, onRetry }: Props) {
   return (
     <>
       <RoomView
-        url={phase === 'unloading' ? BLANK_URL : joinUrl}
+        url={phase === 'unloading' ? BLANK_URL : roomUrl}
         backgroundColor={colors.backgroundGrouped}
         onLoad={() => setPhase((current) => (current === 'loading' ? 'inCall' : current))}
         onError={() => setPhase((current) => (current === 'unloading' ? current : 'failed'))}
