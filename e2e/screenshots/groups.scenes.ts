@@ -1,3 +1,5 @@
+import type { Route } from '@playwright/test';
+
 import { getData } from '../support/api';
 import { captureScene } from '../support/captureScene';
 import { expect, test } from '../support/fixtures';
@@ -69,6 +71,20 @@ test('creation', async ({ openPhone }) => {
   await captureScene(phone, 'new-group');
 });
 
+test('first load and its failure', async ({ openPhone }) => {
+  const user = await createUser('participant', 'Noor Aziz');
+  const phone = await openPhone();
+  const syncRequest = new Promise<Route>((resolve) => void phone.page.route(`${apiUrl}/sync*`, resolve));
+  await phone.launch(user);
+  await openGroupsTab(phone);
+  await captureScene(phone, 'list-loading');
+
+  await phone.goOffline();
+  await (await syncRequest).abort();
+  await expect(phone.page.getByText('Your groups did not load')).toBeVisible();
+  await captureScene(phone, 'list-error');
+});
+
 test('empty states and a running meeting', async ({ openPhone }) => {
   const owner = await createUser('employee', 'Nadia Ferreira');
   const phone = await openPhone(owner);
@@ -101,7 +117,7 @@ test('long content, a refused post and removal', async ({ openPhone }) => {
     route.fulfill({ status: 422, json: { code: 'invalid_input', message: 'refused by the scene' } }),
   );
   await writePost(phone, 'Which chapter comes first?');
-  await expect(phone.page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await expect(phone.page.getByRole('button', { name: 'Try again' })).toBeVisible();
   await captureScene(phone, 'long-content');
 
   await removeGroupMember(owner, groupId, member);

@@ -37,7 +37,10 @@ function getRank({ id, role, active }: Person, ownerId: string): number {
 }
 
 /** Returns the owner, then the employees, the participants and the deactivated members, each by name. */
-export function listMembers({ memberIds, ownerId }: Group, people: Collections['people']): Person[] {
+export function listMembers(
+  { memberIds, ownerId }: Pick<Group, 'memberIds' | 'ownerId'>,
+  people: Collections['people'],
+): Person[] {
   return memberIds
     .flatMap((id) => people.get(id) ?? [])
     .map((person) => ({ person, sortKey: `${getRank(person, ownerId)} ${normalizeForSearch(person.displayName)}` }))

@@ -77,6 +77,6 @@ export function MemberManagement({ group, members }: Props) {
 
 const styles = StyleSheet.create({
   management: { gap: spacing.xs, paddingHorizontal: SCREEN_PADDING, paddingVertical: spacing.xs },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   button: { flexGrow: 1, flexBasis: 120 },
 });

@@ -54,6 +54,6 @@ export function MembersTab({ group, rights, header }: Props) {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingTop: spacing.xs },
-  identity: { paddingVertical: spacing.sm },
+  header: { paddingTop: spacing.sm },
+  identity: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
 });

@@ -2,8 +2,8 @@ import RemoveIcon from '@material-symbols/svg-400/rounded/close.svg';
 import AddIcon from '@material-symbols/svg-400/rounded/person_add.svg';
 import { useState } from 'react';
 
+import { listMembers } from '../../../entities/groups/members';
 import { createId } from '../../../entities/ids';
-import { getPersonName } from '../../../entities/people';
 import { formatCount } from '../../../entities/text';
 import { createGroup } from '../../../usecases/groups/management';
 import { AddMembersSheet } from '../../components/groups/AddMembersSheet';
@@ -23,7 +23,8 @@ export function NewGroupScreen({ navigation }: ScreenProps<'NewGroup'>) {
   const [groupId] = useState(createId);
   const [chosenIds, setChosenIds] = useState<string[]>([]);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const memberIds = chosenIds.filter((id) => people.has(id));
+  const members = listMembers({ memberIds: chosenIds, ownerId: session.userId }, people);
+  const memberIds = members.map(({ id }) => id);
 
   return (
     <GroupForm
@@ -37,14 +38,14 @@ export function NewGroupScreen({ navigation }: ScreenProps<'NewGroup'>) {
       <ListSection title={formatCount(memberIds.length + 1, 'member')} footer="Only members can read the group.">
         <ListRow title="Add members" icon={AddIcon} onPress={() => setIsSheetVisible(true)} />
         <MemberRow personId={session.userId} trailing={<Tag label="Owner" tone="info" />} />
-        {memberIds.map((id) => (
+        {members.map(({ id, displayName }) => (
           <MemberRow
             key={id}
             personId={id}
             trailing={
               <IconButton
                 icon={RemoveIcon}
-                label={`Remove ${getPersonName(people, id)}`}
+                label={`Remove ${displayName}`}
                 color="textSecondary"
                 onPress={() => setChosenIds(memberIds.filter((otherId) => otherId !== id))}
               />
