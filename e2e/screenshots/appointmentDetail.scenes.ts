@@ -25,6 +25,7 @@ test('an invitee’s changed and cancelled appointments', async ({ openPhone }) 
   });
   const { page } = phone;
   await expect(page.getByText(/^Changed \w+/)).toBeVisible();
+  await expect(phone.notificationBanners).toHaveCount(0);
   await captureScene(phone, 'changed');
 
   for (const [buttonName, sceneName] of [
@@ -54,6 +55,7 @@ test('the organiser’s actions', async ({ openPhone }) => {
   );
   const phone = await openPhone(employee, { link });
   await expect(phone.page.getByRole('button', { name: 'Edit' })).toBeVisible();
+  await expect(phone.notificationBanners).toHaveCount(0);
   await captureScene(phone, 'organizer');
   await phone.page.getByRole('button', { name: 'Cancel appointment' }).click();
   await captureScene(phone, 'cancellation');

@@ -13,6 +13,7 @@ test('a participant’s month and week', async ({ openPhone }) => {
   const phone = await openPhone(await signInSeededUser('participant'));
   await relaunchAt(phone, getInstant(workingDay, '10:11'));
   await expect(phone.page.getByText(/^(Now|Next, )/)).toBeVisible();
+  await expect(phone.notificationBanners).toHaveCount(0);
   await captureScene(phone, 'month');
 
   await phone.page.getByRole('tab', { name: 'Week' }).click();
@@ -31,6 +32,7 @@ test('an employee’s empty day while offline', async ({ openPhone }) => {
   const saturday = formatLongDate(addDays(getWeekStart(today), 5), today);
   await getEntry(phone, saturday).click();
   await phone.goOffline();
+  await expect(phone.notificationBanners).toHaveCount(0);
   await captureScene(phone, 'empty-day-offline');
 });
 

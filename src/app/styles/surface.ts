@@ -15,5 +15,5 @@ export function useSurfaceColor(): string {
 /** Returns a fill for inputs and neutral controls that is visible on the current surface. */
 export function useFieldColor(): string {
   const { colors } = useTheme();
-  return useContext(SurfaceContext) === 'backgroundGrouped' ? colors.card : colors.field;
+  return { background: colors.field, backgroundGrouped: colors.card, card: colors.track }[useContext(SurfaceContext)];
 }

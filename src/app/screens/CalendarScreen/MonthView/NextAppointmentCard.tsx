@@ -36,10 +36,10 @@ export function NextAppointmentCard({ entry, nowMs, onOpen }: Props) {
         <Text variant="headline" numberOfLines={2}>
           {entry.title}
         </Text>
-        <View style={styles.details}>
+        <View style={!isLargeText && styles.details}>
           <Text variant="secondary" color="onAccentContainer" style={styles.detail}>
             {formatPeriod(entry, nowMs)}
-            {!!place && ' · '}
+            {!!place && !isLargeText && ' · '}
           </Text>
           {!!place && (
             <Text variant="secondary" color="onAccentContainer" style={styles.detail}>
