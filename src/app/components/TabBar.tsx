@@ -8,7 +8,7 @@ import { Icon, type IconSource } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export type TabBarItem = {
+type TabBarItem = {
   label: string;
   icon: IconSource;
   selectedIcon: IconSource;

@@ -3,7 +3,7 @@ import { createContext, useContext } from 'react';
 import type { ColorName } from './colors';
 import { useTheme } from './theme';
 
-export type SurfaceName = Extract<ColorName, 'background' | 'backgroundGrouped' | 'card'>;
+type SurfaceName = Extract<ColorName, 'background' | 'backgroundGrouped' | 'card'>;
 
 /** The colour behind a component, provided by screens, cards and sheets. */
 export const SurfaceContext = createContext<SurfaceName>('background');

@@ -13,7 +13,7 @@ export type TimeSpan = { startMs: number; endMs: number };
 /** This close to its start, the next appointment replaces a running one on the card. */
 const IMMINENT_MS = 15 * MINUTE_MS;
 
-export function createCalendarEntry(appointment: LocalAppointment, userId: string): CalendarEntry {
+function createCalendarEntry(appointment: LocalAppointment, userId: string): CalendarEntry {
   return {
     ...appointment,
     startMs: Date.parse(appointment.start),

@@ -3,7 +3,7 @@ import { getPersonName } from '../people';
 import { normalizeForSearch } from '../text';
 import type { Appointment, InvitationResponse } from './appointment';
 
-export type Invitee = { id: string; name: string; photoUrl: string | null; response: InvitationResponse };
+type Invitee = { id: string; name: string; photoUrl: string | null; response: InvitationResponse };
 
 const RESPONSES: InvitationResponse[] = ['accepted', 'declined', 'pending'];
 

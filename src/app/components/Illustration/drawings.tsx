@@ -3,7 +3,7 @@ import { Circle, G, Path, Rect } from 'react-native-svg';
 
 import type { SwatchName } from '../../styles/palette';
 
-export type DrawingColors = {
+type DrawingColors = {
   shape: string;
   line: string;
   faintLine: string;

@@ -66,7 +66,12 @@ export function BlockLabel({ entry, statusLabel, width, height }: Props) {
 const styles = StyleSheet.create({
   label: { gap: 1, paddingLeft: spacing.xs, paddingTop: spacing.xs },
   narrow: { paddingLeft: 3 },
-  rotated: { position: 'absolute', justifyContent: 'center', paddingHorizontal: spacing.xs, transform: [{ rotate: '90deg' }] },
+  rotated: {
+    position: 'absolute',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    transform: [{ rotate: '90deg' }],
+  },
   title: { lineHeight: LINE_HEIGHT },
   cancelled: { textDecorationLine: 'line-through' },
 });
