@@ -8,18 +8,11 @@ import {
   buildInvitation,
   buildSeries,
 } from '../../support/factories/appointments';
+import { buildGroup } from '../../support/factories/groups';
 import { buildQueuedWrite } from '../../support/factories/sync';
 
 const userId = 'michael';
-const group = {
-  id: 'class',
-  scopeId: 'class',
-  name: 'Electronics 26',
-  description: null,
-  ownerId: userId,
-  memberIds: [userId, 'amira'],
-  createdAt: '2026-09-01T08:00',
-};
+const group = buildGroup({ memberIds: [userId, 'amira'] });
 const appointment = buildAppointment({ id: 'single', organizerId: userId });
 const tuesdays = ['2027-03-16', '2027-03-23', '2027-03-30'];
 const fromSecond = { appointmentId: 'occurrence-1', scope: 'following' } as const;
