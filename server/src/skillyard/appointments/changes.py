@@ -6,7 +6,7 @@ from uuid import UUID
 from skillyard.appointments.schemas import AppointmentSchema, AppointmentStateSchema, HistoryEntrySchema
 
 
-@dataclass(frozen=True)
+@dataclass(frozen=True, eq=False)
 class AppointmentChange:
     """One appointment before and after a write. `before` is None for a new one."""
 

@@ -1,6 +1,8 @@
 from collections import defaultdict
 from collections.abc import Iterator, Sequence
 from datetime import datetime, timedelta
+from functools import partial
+from typing import NamedTuple
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
@@ -22,24 +24,40 @@ TITLE_PREFIXES = {
 }
 
 
+class Notice(NamedTuple):
+    kind: NotificationKind
+    first_change: AppointmentChange
+    following_count: int
+
+
 async def notify_attendees(
     transaction: SyncedTransaction, *, changes: Sequence[AppointmentChange], actor_id: UUID | None
 ) -> None:
     """Send each user except the actor one notice for each kind and series. Finished appointments cause none."""
-    grouped: dict[tuple[UUID, NotificationKind, UUID], list[AppointmentChange]] = defaultdict(list)
-    for change in changes:
-        if all(state.end <= transaction.now for state in change.states):
-            continue
-        for kind, user_ids in _list_recipients(change):
-            for user_id in user_ids - {actor_id}:
-                grouped[user_id, kind, change.after.series_id or change.after.id].append(change)
-
     notifications = [
-        _build_notification(transaction, user_id=user_id, kind=kind, changes=user_changes, actor_id=actor_id)
-        for (user_id, kind, _), user_changes in grouped.items()
+        notification
+        for notice, user_ids in _group_recipients(changes, actor_id=actor_id, now=transaction.now).items()
+        for notification in _build_notifications(transaction, notice=notice, user_ids=user_ids, actor_id=actor_id)
     ]
     await create_notifications(transaction, notifications=notifications)
     emit_after_commit(transaction, event="badge:update", user_ids={item.user_id for item in notifications})
+
+
+def _group_recipients(
+    changes: Sequence[AppointmentChange], *, actor_id: UUID | None, now: datetime
+) -> dict[Notice, list[UUID]]:
+    changes_by_recipient: dict[tuple[UUID, NotificationKind, UUID], list[AppointmentChange]] = defaultdict(list)
+    for change in changes:
+        if all(state.end <= now for state in change.states):
+            continue
+        for kind, user_ids in _list_recipients(change):
+            for user_id in user_ids - {actor_id}:
+                changes_by_recipient[user_id, kind, change.after.series_id or change.after.id].append(change)
+
+    recipients: dict[Notice, list[UUID]] = defaultdict(list)
+    for (user_id, kind, _), user_changes in changes_by_recipient.items():
+        recipients[Notice(kind, user_changes[0], len(user_changes) - 1)].append(user_id)
+    return recipients
 
 
 def _list_recipients(change: AppointmentChange) -> Iterator[tuple[NotificationKind, set[UUID]]]:
@@ -54,31 +72,26 @@ def _list_recipients(change: AppointmentChange) -> Iterator[tuple[NotificationKi
         yield NotificationKind.CHANGED, after.invitee_ids - change.added_user_ids
 
 
-def _build_notification(
-    transaction: SyncedTransaction,
-    *,
-    user_id: UUID,
-    kind: NotificationKind,
-    changes: list[AppointmentChange],
-    actor_id: UUID | None,
-) -> NewNotification:
-    first = changes[0]
+def _build_notifications(
+    transaction: SyncedTransaction, *, notice: Notice, user_ids: list[UUID], actor_id: UUID | None
+) -> list[NewNotification]:
+    kind, change, following_count = notice
     is_removal = kind == NotificationKind.REMOVED
     # A removed invitee learns nothing about the rest of the edit.
-    appointment = first.before if is_removal and first.before else first.after
-    body = _format_body(kind, first, transaction.runtime.settings.time_zone)
-    is_urgent = _is_urgent(first, transaction.now)
-    return NewNotification(
-        user_id=user_id,
+    appointment = change.before if is_removal and change.before else change.after
+    body = _format_body(kind, change, transaction.runtime.settings.time_zone)
+    build_notification = partial(
+        NewNotification,
         key=f"{kind}:{appointment.id}:{transaction.version}",
         kind=kind,
         title=f"{TITLE_PREFIXES[kind]}: {appointment.title}",
-        body=join_parts(body, f"this and {len(changes) - 1} following" if len(changes) > 1 else None),
+        body=join_parts(body, f"this and {following_count} following" if following_count else None),
         link=None if is_removal else f"appointments/{appointment.id}",
         subject_id=appointment.id,
         actor_id=actor_id,
-        mail_due_at=transaction.now + ACKNOWLEDGEMENT_TIMEOUT if is_urgent else None,
+        mail_due_at=transaction.now + ACKNOWLEDGEMENT_TIMEOUT if _is_urgent(change, transaction.now) else None,
     )
+    return [build_notification(user_id=user_id) for user_id in user_ids]
 
 
 def _format_body(kind: NotificationKind, change: AppointmentChange, time_zone: ZoneInfo) -> str:

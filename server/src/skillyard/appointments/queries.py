@@ -38,7 +38,8 @@ SELECT_APPOINTMENTS = (
 async def list_appointments(transaction: Transaction, *conditions: ColumnElement[bool]) -> list[AppointmentSchema]:
     """Return the matching appointments by start, with their invitations and history, in one statement."""
     rows = await transaction.session.execute(SELECT_APPOINTMENTS.where(*conditions))
-    return [AppointmentSchema.model_validate(row) for row in rows]
+    # With a Row, pydantic would raise and catch an AttributeError for each camelCase alias.
+    return [AppointmentSchema.model_validate(row._asdict()) for row in rows]
 
 
 async def find_appointment(transaction: Transaction, *, appointment_id: UUID) -> AppointmentSchema | None:

@@ -1,18 +1,28 @@
 from collections.abc import Iterable
-from dataclasses import dataclass
+from dataclasses import dataclass, fields
 from datetime import datetime
 from uuid import UUID, uuid5
 
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import text
 
 from skillyard.change_log.changes import record_change
 from skillyard.change_log.transaction import SyncedTransaction
 from skillyard.models.change_log import Collection
-from skillyard.models.notifications import Notification, NotificationKind
+from skillyard.models.notifications import NotificationKind
 from skillyard.notifications.schemas import NotificationSchema
 from skillyard.realtime import emit_after_commit
 
-INSERT_NEW_NOTIFICATIONS = insert(Notification).on_conflict_do_nothing().returning(*Notification.__table__.columns)
+# One array for each column, so that one prepared statement serves any number of rows.
+INSERT_NEW_NOTIFICATIONS = text("""
+    INSERT INTO notifications (id, user_id, key, kind, title, body, link, subject_id, actor_id, mail_due_at, created_at)
+    SELECT *, :created_at FROM unnest(
+        CAST(:id AS uuid[]), CAST(:user_id AS uuid[]), CAST(:key AS text[]), CAST(:kind AS text[]),
+        CAST(:title AS text[]), CAST(:body AS text[]), CAST(:link AS text[]), CAST(:subject_id AS uuid[]),
+        CAST(:actor_id AS uuid[]), CAST(:mail_due_at AS timestamptz[])
+    )
+    ON CONFLICT DO NOTHING
+    RETURNING *
+""")
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -33,14 +43,12 @@ async def create_notifications(transaction: SyncedTransaction, *, notifications:
 
     A kind that the user switched off is stored and pushed too: the phone lists it without showing a banner.
     """
-    values = [
-        {**vars(notification), "id": uuid5(notification.user_id, notification.key), "created_at": transaction.now}
-        for notification in notifications
-    ]
-    if not values:
+    by_id = {uuid5(notification.user_id, notification.key): notification for notification in notifications}
+    if not by_id:
         return
-    connection = await transaction.session.connection()
-    for row in await connection.execute(INSERT_NEW_NOTIFICATIONS, values):
+    columns = {field.name: [getattr(item, field.name) for item in by_id.values()] for field in fields(NewNotification)}
+    parameters = {**columns, "id": list(by_id), "created_at": transaction.now}
+    for row in await transaction.session.execute(INSERT_NEW_NOTIFICATIONS, parameters):
         record_change(
             transaction,
             collection=Collection.NOTIFICATIONS,
@@ -49,5 +57,5 @@ async def create_notifications(transaction: SyncedTransaction, *, notifications:
             history_position=transaction.version,
             announce=False,
         )
-        payload = NotificationSchema.model_validate(row)
+        payload = NotificationSchema.model_validate(row._asdict())
         emit_after_commit(transaction, event="notification:new", user_ids=[row.user_id], payload=payload)

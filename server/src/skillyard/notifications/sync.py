@@ -16,4 +16,4 @@ async def load_notifications(
     statement = select(Notification.__table__).where(
         match_any_id(Notification.id, ids), Notification.user_id == viewer.user.id
     )
-    return [NotificationSchema.model_validate(row) for row in await transaction.session.execute(statement)]
+    return [NotificationSchema.model_validate(row._asdict()) for row in await transaction.session.execute(statement)]
