@@ -11,13 +11,14 @@ export function LeaveSheet({ call, onClose }: Props) {
 
   return (
     <Sheet title="Leave the meeting?" onClose={onClose}>
-      <p class="sheet-message">If you leave, the others can carry on. If you end it, everyone is disconnected.</p>
+      <p class="sheet-message">If you end it, everyone is disconnected. If you leave, the others can carry on.</p>
       <div class="buttons">
-        <button class="button" onClick={call.leave}>
-          Leave meeting
-        </button>
         <button class="button danger" onClick={endMeeting}>
           End for everyone
+        </button>
+        {/* Last, because a double tap on the hang-up button lands here. */}
+        <button class="button" onClick={call.leave}>
+          Leave meeting
         </button>
       </div>
     </Sheet>

@@ -65,11 +65,11 @@ function PersonRow({ peer, name, children }: { peer: Peer; name: string; childre
   return (
     <li>
       <Avatar peer={peer} />
-      <div>
+      <div class="person-text">
         <strong class="truncated">{name}</strong>
         <p class="truncated">{peer.isConnected ? details.filter(Boolean).join(' · ') : 'Reconnecting…'}</p>
       </div>
-      {children}
+      <div class="person-actions">{children}</div>
     </li>
   );
 }

@@ -30,15 +30,16 @@ export function Tile({ peer, label, audioTrack, videoTrack, status, hasModerator
 
   return (
     <li class="tile" aria-label={peer.name} data-speaking={isSpeaking && peer.microphoneOn}>
-      <Avatar peer={peer} />
-      <video ref={videoRef} hidden={!hasVideo} data-mirrored={isMirrored} autoplay playsInline muted />
-      <audio ref={audioRef} autoplay muted={!peer.microphoneOn} />
-      {status !== 'connected' && (
-        <p class="tile-label tile-status">
+      {status === 'connected' ? (
+        <Avatar peer={peer} />
+      ) : (
+        <p class="tile-status">
           <span class="spinner" />
           {status === 'failing' ? 'Poor connection' : 'Connecting…'}
         </p>
       )}
+      <video ref={videoRef} hidden={!hasVideo} data-mirrored={isMirrored} autoplay playsInline muted />
+      <audio ref={audioRef} autoplay muted={!peer.microphoneOn} />
       <p class="tile-label">
         {!peer.microphoneOn && <Icon name="microphoneOff" label="Muted" />}
         <span class="truncated">

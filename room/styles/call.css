@@ -145,11 +145,12 @@
 }
 
 .tile-status {
-  --icon-size: 12px;
-  top: 8px;
-  bottom: auto;
+  --icon-size: 20px;
+  display: grid;
+  justify-items: center;
   gap: 6px;
   color: var(--textSecondary);
+  font-size: min(0.8125rem, 16px);
 }
 
 .notice {

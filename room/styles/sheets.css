@@ -63,17 +63,25 @@
 .people li {
   --avatar-size: 40px;
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
   gap: 4px;
   min-height: 60px;
   padding: 6px 0 6px 4px;
 }
 
-.people div {
-  flex: 1;
+/* With large text this basis moves the actions to a line of their own. */
+.person-text {
+  flex: 1 1 6rem;
   min-width: 0;
   margin-left: 8px;
   line-height: 1.3;
+}
+
+.person-actions {
+  display: flex;
+  gap: 4px;
+  margin-left: auto;
 }
 
 .people strong {
