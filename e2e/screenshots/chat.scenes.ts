@@ -118,6 +118,12 @@ test('long content and message actions', async ({ openPhone }) => {
   await pressButton(phone, 'Who has read it');
   await expect(phone.page.getByText('Read by 1 of 2')).toBeVisible();
   await captureScene(phone, 'readers');
+
+  await phone.page.keyboard.press('Escape');
+  await phone.page.route(`${apiUrl}/conversations/*/messages*`, (route) => route.abort());
+  await pressButton(phone, /Jump to first unread/);
+  await expect(phone.page.getByText('Older history did not load')).toBeVisible();
+  await captureScene(phone, 'history-error');
 });
 
 test('refused message and no access', async ({ openPhone }) => {

@@ -17,5 +17,5 @@ export function DaySeparator({ date }: Props) {
 }
 
 const styles = StyleSheet.create({
-  separator: { paddingTop: spacing.sm, paddingBottom: spacing.md },
+  separator: { paddingVertical: spacing.md },
 });

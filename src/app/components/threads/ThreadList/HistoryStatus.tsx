@@ -1,42 +1,50 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { MIN_TOUCH_TARGET, SCREEN_PADDING } from '../../../styles/metrics';
+import { radius, shadows, spacing } from '../../../styles/metrics';
+import { createThemedStyles } from '../../../styles/theme';
 import { MAX_COMPACT_FONT_SCALE } from '../../../styles/typography';
+import { Button } from '../../Button';
 import { Spinner } from '../../Spinner';
 import { Text } from '../../Text';
-import { Touchable } from '../../Touchable';
 import type { ThreadHistory } from './useThreadHistory';
 
 type Props = { history: ThreadHistory };
 
-/** Has one height in every state, so that a change of state does not move the entries below it. */
+const MESSAGES = { offline: 'Older history needs a connection', failed: 'Older history did not load' };
+
+/** Floats over the list. As a list header it would move the entries when a page replaces it. */
 export function HistoryStatus({ history: { status, retry } }: Props) {
-  if (status === 'failed') {
-    return (
-      <Touchable onPress={retry} style={styles.status}>
-        <Text variant="label" color="accent" align="center" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
-          Older history did not load. Try again
-        </Text>
-      </Touchable>
-    );
-  }
+  const styles = useStyles();
+  if (status === 'idle') return null;
+
   return (
     <View style={styles.status}>
-      {status === 'loading' && <Spinner />}
-      {status === 'offline' && (
-        <Text variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
-          Older history loads when you are back online
+      {status === 'loading' ? (
+        <View style={styles.spinner}>
+          <Spinner />
+        </View>
+      ) : (
+        <Text variant="label" color="textSecondary" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} style={styles.text}>
+          {MESSAGES[status]}
         </Text>
       )}
+      {status === 'failed' && <Button compact variant="text" label="Try again" onPress={retry} />}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   status: {
-    height: MIN_TOUCH_TARGET,
+    position: 'absolute',
+    top: spacing.sm,
+    maxWidth: '92%',
+    alignSelf: 'center',
+    flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: SCREEN_PADDING,
+    borderRadius: radius.sheet,
+    backgroundColor: colors.card,
+    boxShadow: shadows.floating,
   },
-});
+  spinner: { padding: spacing.sm },
+  text: { flexShrink: 1, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+}));

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import type { ThreadEntry } from '../../../../entities/threads/entries';
 import type { Thread } from '../../../../entities/threads/thread';
 import { useMarkThreadRead } from '../../../hooks/useReadMarker';
-import { spacing } from '../../../styles/metrics';
 import { HistoryStatus } from './HistoryStatus';
 import { JumpButton } from './JumpButton';
 import { type RenderEntry, ThreadRow } from './ThreadRow';
@@ -16,11 +15,11 @@ type Props = { thread: Thread; fetchPage: FetchHistoryPage; renderEntry: RenderE
 
 type ListProps = FlashListProps<ThreadEntry>;
 
-/** Within this fraction of the list's height from the end, the list follows new entries and marks them as read. */
-const END_THRESHOLD = 0.2;
+/** The fraction of its height within which the list is at an edge. At the end it follows and reads new entries. */
+const EDGE_THRESHOLD = 0.2;
 const POSITION_OPTIONS = {
   startRenderingFromBottom: true,
-  autoscrollToBottomThreshold: END_THRESHOLD,
+  autoscrollToBottomThreshold: EDGE_THRESHOLD,
   animateAutoScrollToBottom: false,
 };
 
@@ -30,6 +29,7 @@ export function ThreadList({ thread, fetchPage, renderEntry, emptyState }: Props
   const list = useRef<FlashListRef<ThreadEntry>>(null);
   const history = useThreadHistory(thread, fetchPage);
   const { newEntries, isComplete } = useNewEntries(thread);
+  const [isAtStart, setIsAtStart] = useState(false);
   const [isAtEnd, setIsAtEnd] = useState(true);
   const [firstNewVisibility, setFirstNewVisibility] = useState<'unknown' | 'above' | 'seen'>('unknown');
   const firstNewId = isComplete ? newEntries[0]?.id : undefined;
@@ -45,9 +45,10 @@ export function ThreadList({ thread, fetchPage, renderEntry, emptyState }: Props
     if (lastQueuedId) void list.current?.scrollToEnd({ animated: false });
   }, [lastQueuedId]);
 
-  const trackEnd: ListProps['onScroll'] = ({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
+  const trackEdges: ListProps['onScroll'] = ({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
     const distanceToEnd = contentSize.height - contentOffset.y - layoutMeasurement.height;
-    setIsAtEnd(distanceToEnd <= layoutMeasurement.height * END_THRESHOLD);
+    setIsAtStart(contentOffset.y <= layoutMeasurement.height * EDGE_THRESHOLD);
+    setIsAtEnd(distanceToEnd <= layoutMeasurement.height * EDGE_THRESHOLD);
   };
 
   const trackFirstNew: ListProps['onViewableItemsChanged'] = ({ viewableItems }) => {
@@ -79,17 +80,16 @@ export function ThreadList({ thread, fetchPage, renderEntry, emptyState }: Props
             renderEntry={renderEntry}
           />
         )}
-        ListHeaderComponent={hasOlder ? <HistoryStatus history={history} /> : null}
         maintainVisibleContentPosition={POSITION_OPTIONS}
         onStartReached={history.requestPage}
         onStartReachedThreshold={1}
-        onScroll={trackEnd}
+        onScroll={trackEdges}
         onViewableItemsChanged={trackFirstNew}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
       />
-      {firstNewVisibility === 'above' && newEntries.length > 0 && (
+      {isAtStart && <HistoryStatus history={history} />}
+      {!isAtStart && firstNewVisibility === 'above' && newEntries.length > 0 && (
         <JumpButton direction="up" newCount={newEntries.length} isMinimum={!isComplete} onPress={jumpToFirstNew} />
       )}
       {!isAtEnd && (
@@ -105,5 +105,4 @@ export function ThreadList({ thread, fetchPage, renderEntry, emptyState }: Props
 
 const styles = StyleSheet.create({
   frame: { flex: 1 },
-  content: { paddingTop: spacing.xs },
 });
