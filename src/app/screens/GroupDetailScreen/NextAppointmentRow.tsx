@@ -4,7 +4,8 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
 import { findCurrentOrNextEntry } from '../../../entities/appointments/calendarEntries';
-import { formatCountdown, formatPlace } from '../../../entities/appointments/formatting';
+import { formatDatedPeriod, formatPlace } from '../../../entities/appointments/formatting';
+import { formatRelativeDay } from '../../../entities/dates';
 import { Icon } from '../../components/Icon';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
@@ -33,10 +34,10 @@ export function NextAppointmentRow({ groupId, now }: Props) {
       </View>
       <View style={styles.texts}>
         <Text {...LINE_PROPS} variant="secondary" weight="semibold">
-          {entry.title}
+          {entry.startMs <= now ? 'Now' : 'Next'}: {entry.title}
         </Text>
         <Text {...LINE_PROPS} variant="caption" color="textSecondary">
-          {[formatCountdown(entry, now), formatPlace(entry)].filter(Boolean).join(' · ')}
+          {[formatDatedPeriod(entry, now, formatRelativeDay), formatPlace(entry)].filter(Boolean).join(' · ')}
         </Text>
       </View>
       {entry.status === 'changed' && <Tag label="Changed" tone="warning" />}
