@@ -1,6 +1,11 @@
+import { randomUUID } from 'node:crypto';
+
+import type { SyncPage } from '../../src/entities/collections';
+import type { Post } from '../../src/entities/news/posts';
 import { captureScene } from '../support/captureScene';
 import { expect, test } from '../support/fixtures';
 import { attachImages, createImageFile } from '../support/images';
+import type { Phone } from '../support/Phone';
 import { apiUrl } from '../support/settings';
 import { signInSeededUser } from '../support/users';
 
@@ -76,4 +81,49 @@ test('menu editor', async ({ openPhone }) => {
   await phone.launch(undefined, { link: 'news' });
   await page.getByRole('button', { name: 'New post' }).click();
   await captureScene(phone, 'editor-restored-offline');
+});
+
+/** Opens the feed with the seeded posts passed through `changePosts`, which leaves the server's data alone. */
+async function relaunchWithPosts(phone: Phone, changePosts: (posts: Post[]) => Post[]): Promise<void> {
+  await phone.page.route(`${apiUrl}/sync*`, async (route) => {
+    const response = await route.fetch();
+    const syncPage: SyncPage = await response.json();
+    const upserts = { ...syncPage.upserts, posts: changePosts(syncPage.upserts.posts) };
+    await route.fulfill({ response, json: { ...syncPage, upserts } });
+  });
+  await phone.launch(await signInSeededUser('admin'), { link: 'news' });
+}
+
+test('empty feed and removed post', async ({ openPhone }) => {
+  const phone = await openPhone();
+  await relaunchWithPosts(phone, () => []);
+  await expect(phone.page.getByText('No news yet')).toBeVisible();
+  await captureScene(phone, 'feed-empty');
+
+  await phone.openLink(`posts/${randomUUID()}`);
+  await expect(phone.page.getByText('This is no longer available')).toBeVisible();
+  await captureScene(phone, 'post-removed');
+});
+
+test('photo-only menu and long title', async ({ openPhone }) => {
+  const phone = await openPhone();
+  const longTitle = 'Important changes to the opening hours of the workshops and the canteen '.repeat(2);
+  await relaunchWithPosts(phone, (posts) =>
+    posts.map((post) =>
+      post.menuWeek ? { ...post, menuDays: [], body: '' } : { ...post, title: longTitle, images: [] },
+    ),
+  );
+  await expect(phone.page.getByRole('button', { name: 'Full menu' })).toBeVisible();
+  await captureScene(phone, 'feed-photo-menu');
+});
+
+test('first load', async ({ openPhone }) => {
+  const phone = await openPhone();
+  await phone.page.route(`${apiUrl}/sync*`, () => undefined);
+  await phone.launch(await signInSeededUser('admin'), { link: 'news' });
+  await captureScene(phone, 'feed-loading');
+
+  await phone.goOffline();
+  await expect(phone.page.getByText('Could not load the news')).toBeVisible();
+  await captureScene(phone, 'feed-error');
 });

@@ -6,9 +6,16 @@ import { createId } from '../entities/ids';
 
 const { fs } = BlobUtil;
 
+/** On iOS, `Image` appends ".png" to a path that has no extension. Decoders take the format from the content. */
+const FILE_EXTENSION = '.image';
+
 /** iOS moves the app's directories on an update, so absolute paths are never stored. */
 function getStorageDirectory(): string {
   return `${fs.dirs.DocumentDir}/attachments`;
+}
+
+function getStoredPath(imageId: string): string {
+  return `${getStorageDirectory()}/${imageId}${FILE_EXTENSION}`;
 }
 
 async function createStorageDirectory(): Promise<void> {
@@ -32,13 +39,16 @@ export const nativeImageFiles: ImageFiles = {
   getByteCount: async (uri) => Number((await fs.stat(toPath(uri))).size),
   storeFile: async (imageId, uri) => {
     if (!(await fs.exists(getStorageDirectory()))) await createStorageDirectory();
-    await fs.mv(toPath(uri), `${getStorageDirectory()}/${imageId}`);
+    await fs.mv(toPath(uri), getStoredPath(imageId));
   },
   getStoredUri: async (imageId) => {
-    const path = `${getStorageDirectory()}/${imageId}`;
+    const path = getStoredPath(imageId);
     if (!(await fs.exists(path))) throw new Error(`No file is stored for imageId=${imageId}`);
     return `file://${path}`;
   },
-  listStoredIds: async () => ((await fs.exists(getStorageDirectory())) ? fs.ls(getStorageDirectory()) : []),
-  deleteStoredFile: (imageId) => fs.unlink(`${getStorageDirectory()}/${imageId}`),
+  listStoredIds: async () => {
+    const fileNames = (await fs.exists(getStorageDirectory())) ? await fs.ls(getStorageDirectory()) : [];
+    return fileNames.map((fileName) => fileName.replace(FILE_EXTENSION, ''));
+  },
+  deleteStoredFile: (imageId) => fs.unlink(getStoredPath(imageId)),
 };

@@ -13,17 +13,13 @@ type Props = {
   /** Omit to fill the parent. */
   width?: number;
   borderRadius?: number;
+  /** An image that is taller than this is cropped. */
+  minAspectRatio?: number;
   onLongPress?: () => void;
   style?: StyleProp<ViewStyle>;
 };
 
-const MIN_TILE_ASPECT_RATIO = 0.75;
-const MAX_TILE_ASPECT_RATIO = 2;
-
-/** Only a very tall or very wide image is cropped. */
-function getTileAspectRatio(image: Attachment): number {
-  return Math.min(MAX_TILE_ASPECT_RATIO, Math.max(MIN_TILE_ASPECT_RATIO, getAspectRatio(image)));
-}
+const MAX_ASPECT_RATIO = 2;
 
 /** Returns rows of two. With an odd count, the first image has a row of its own. */
 function splitIntoRows(images: readonly Attachment[]): Attachment[][] {
@@ -34,9 +30,18 @@ function splitIntoRows(images: readonly Attachment[]): Attachment[][] {
 }
 
 /** Thumbnails that open the full-screen viewer. Renders nothing without images. */
-export function ImageGrid({ images, width, borderRadius = radius.control, onLongPress, style }: Props) {
+export function ImageGrid({
+  images,
+  width,
+  borderRadius = radius.control,
+  minAspectRatio = 0.75,
+  onLongPress,
+  style,
+}: Props) {
   const [openImageId, setOpenImageId] = useState<string | null>(null);
   if (images.length === 0) return null;
+
+  const getTileAspectRatio = (image: Attachment): number => getAspectRatio(image, minAspectRatio, MAX_ASPECT_RATIO);
 
   return (
     <View style={[styles.grid, { width }, style]}>

@@ -29,6 +29,7 @@ export type AttachmentPicker = {
   pick(source: ImageSource): Promise<void>;
   retry(attachment: Attachment): void;
   remove(attachment: Attachment): void;
+  cancelUploads(): void;
   dismissError(): void;
 };
 
@@ -85,6 +86,7 @@ export function useAttachmentPicker<Item extends Attachment = LocalImage>(option
       setErrorCode(undefined);
       onChange(attachments.filter(({ id }) => id !== attachment.id));
     },
+    cancelUploads: () => attachments.forEach(({ id }) => cancelUpload(session, id)),
     dismissError: () => setErrorCode(undefined),
   };
 }

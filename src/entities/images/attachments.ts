@@ -15,9 +15,10 @@ export function isLocalImage(attachment: Attachment): boolean {
   return !('url' in attachment);
 }
 
-/** The size is 0 × 0 for a HEIC file that the phone cannot decode. */
-export function getAspectRatio({ width, height }: Attachment): number {
-  return width > 0 && height > 0 ? width / height : FALLBACK_ASPECT_RATIO;
+/** Returns width divided by height, within `min` and `max`. A HEIC file that the phone cannot decode has no size. */
+export function getAspectRatio({ width, height }: Attachment, min = 0, max = Infinity): number {
+  const aspectRatio = width > 0 && height > 0 ? width / height : FALLBACK_ASPECT_RATIO;
+  return Math.min(max, Math.max(min, aspectRatio));
 }
 
 /** Returns the attachments of a draft or a queued write of any kind. */

@@ -18,7 +18,7 @@ async def attach_images(
     transaction: SyncedTransaction,
     *,
     image_ids: Sequence[UUID],
-    collection: Collection = Collection.PEOPLE,
+    collection: Collection,
     holder_id: UUID,
     scope_id: UUID,
     actor_id: UUID,
@@ -44,7 +44,7 @@ async def replace_images(
     transaction: SyncedTransaction,
     *,
     image_ids: Sequence[UUID],
-    collection: Collection = Collection.PEOPLE,
+    collection: Collection,
     holder_id: UUID,
     scope_id: UUID,
     actor_id: UUID,
@@ -63,9 +63,7 @@ async def replace_images(
     )
 
 
-async def detach_images(
-    transaction: SyncedTransaction, *, collection: Collection = Collection.PEOPLE, holder_ids: Iterable[UUID]
-) -> None:
+async def detach_images(transaction: SyncedTransaction, *, collection: Collection, holder_ids: Iterable[UUID]) -> None:
     """Detach the holders' images and delete those that nothing else holds."""
     await _delete_attachments(transaction, _match_holders(collection, holder_ids))
 

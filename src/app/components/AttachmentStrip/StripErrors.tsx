@@ -17,7 +17,7 @@ export function PickerError({ errorCode, onDismiss }: { errorCode: ImageErrorCod
     <NoticeBanner
       tone="danger"
       title={imageErrorMessages[errorCode]}
-      message={errorCode === 'unsupported_image' ? 'Use a JPEG, PNG or HEIC image.' : undefined}
+      message={errorCode === 'unsupported_image' ? 'Use JPEG, PNG or HEIC.' : undefined}
       actions={errorCode === 'camera_blocked' ? [settingsAction] : []}
       trailingAction={{ label: 'Dismiss', onPress: onDismiss }}
     />

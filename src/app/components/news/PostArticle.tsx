@@ -32,7 +32,7 @@ export function PostArticle({ post, images, dateText }: Props) {
   const coverCount = post.menuWeek ? 0 : 1;
 
   function renderImage(image: Attachment) {
-    const aspectRatio = Math.min(MAX_IMAGE_ASPECT_RATIO, Math.max(MIN_IMAGE_ASPECT_RATIO, getAspectRatio(image)));
+    const aspectRatio = getAspectRatio(image, MIN_IMAGE_ASPECT_RATIO, MAX_IMAGE_ASPECT_RATIO);
     return (
       <Touchable
         key={image.id}

@@ -19,7 +19,7 @@ type Props = {
   onPress: (postId: string) => void;
 };
 
-export const COVER_ASPECT_RATIO = 2;
+export const COVER_ASPECT_RATIO = 16 / 9;
 
 export const PostRow = memo(function PostRow({ post, byline, tagLabel, featured = false, onPress }: Props) {
   const isLargeText = useIsLargeText();

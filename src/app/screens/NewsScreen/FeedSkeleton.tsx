@@ -8,7 +8,7 @@ export function FeedSkeleton() {
     <Skeleton style={styles.feed}>
       <SkeletonBlock height={200} borderRadius={radius.card} />
       <View style={styles.post}>
-        <SkeletonBlock height={175} borderRadius={radius.card} />
+        <SkeletonBlock height={196} borderRadius={radius.card} />
         <SkeletonBlock width="35%" height={12} />
         <SkeletonBlock width="75%" height={18} />
         <SkeletonBlock height={12} />

@@ -66,7 +66,7 @@ export function MenuCard({ now, isEditor }: Props) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   card: {
-    marginTop: spacing.xs,
+    marginTop: spacing.sm,
     marginHorizontal: spacing.lg,
     padding: spacing.lg,
     borderRadius: radius.card,

@@ -5,6 +5,7 @@ import { getDateParts, getWeekdayName } from '../../../entities/dates';
 import { hasDayTexts, type IsoWeek, listMenuDays } from '../../../entities/news/menus';
 import type { Post } from '../../../entities/news/posts';
 import { ImageGrid } from '../../components/ImageGrid';
+import { COVER_ASPECT_RATIO } from '../../components/news/PostRow';
 import { Text } from '../../components/Text';
 import { MIN_TOUCH_TARGET, spacing } from '../../styles/metrics';
 import { createThemedStyles } from '../../styles/theme';
@@ -24,7 +25,7 @@ export function MenuSummary({ menu, week, initialDayIndex }: Props) {
     return (
       <View style={styles.plainMenu}>
         {!!text && <Text numberOfLines={MAX_LINE_COUNT}>{text}</Text>}
-        <ImageGrid images={menu.images.slice(0, 1)} />
+        <ImageGrid images={menu.images.slice(0, 1)} minAspectRatio={COVER_ASPECT_RATIO} />
       </View>
     );
   }

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { createId } from '../../../entities/ids';
 import { toIsoWeek } from '../../../entities/news/menus';
@@ -59,7 +60,14 @@ export function PostEditorScreen({ navigation, route }: ScreenProps<'PostEditor'
       showToast(getSuccessMessage(savedPost, wasPublished));
       setIsLeaving(true);
     }
+    Keyboard.dismiss();
     saving.mutate({ form: submittedForm, ...confirmations }, { onSuccess: finishEditing });
+  }
+
+  function discardChanges(): void {
+    // This also stops a save that still waits for its uploads.
+    picker.cancelUploads();
+    formState.removeDraft();
   }
 
   return (
@@ -79,7 +87,7 @@ export function PostEditorScreen({ navigation, route }: ScreenProps<'PostEditor'
         onConfirm={(confirmation) => saveForm(form, { ...saving.variables, ...confirmation })}
         onDismiss={saving.reset}
       />
-      <FormScrollView>
+      <FormScrollView contentStyle={saving.isPending && styles.readOnly}>
         {!isOnline && (
           <NoticeBanner
             tone="neutral"
@@ -99,7 +107,12 @@ export function PostEditorScreen({ navigation, route }: ScreenProps<'PostEditor'
         <ImagesSection picker={picker} hasCover={form.type === 'news'} />
         <PublishingSection form={form} post={post} onPublishedChange={(published) => updateForm({ published })} />
       </FormScrollView>
-      <DiscardChangesPrompt hasChanges={formState.hasChanges && !isLeaving} onDiscard={formState.removeDraft} />
+      <DiscardChangesPrompt hasChanges={formState.hasChanges && !isLeaving} onDiscard={discardChanges} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // A change made during a save would be lost when the screen closes.
+  readOnly: { pointerEvents: 'none' },
+});

@@ -1,0 +1,102 @@
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { http, HttpResponse } from 'msw';
+
+import { addWeeks, toIsoWeek } from '../../../src/entities/news/menus';
+import { buildImage } from '../../support/factories/images';
+import { buildMenu, buildPost } from '../../support/factories/news';
+import { apiUrl, mockApi, respondWithError } from '../../support/mockApi';
+import { renderApp } from '../../support/renderApp';
+
+const link = 'news';
+
+beforeEach(() => {
+  mockApi.use(
+    http.patch(`${apiUrl}/read-markers/:threadId`, async ({ params, request }) =>
+      HttpResponse.json({ id: params.threadId, scopeId: 'user', muted: false, ...((await request.json()) as object) }),
+    ),
+  );
+});
+
+test('an empty feed says so, and so does the menu card', async () => {
+  await renderApp({ link });
+
+  expect(await screen.findByText('No news yet')).toBeOnTheScreen();
+  expect(screen.getByText('Menu not yet published')).toBeOnTheScreen();
+});
+
+test('a participant has no editor actions', async () => {
+  await renderApp({ link });
+  await screen.findByText('No news yet');
+
+  expect(screen.queryByRole('button', { name: /New post|Drafts|Add menu/ })).toBeNull();
+});
+
+test('opening the feed clears the badge and keeps the "New" tag', async () => {
+  await renderApp({ upserts: { posts: [buildPost()] } });
+
+  await userEvent.press(await screen.findByRole('tab', { name: 'News, 1 new' }));
+
+  expect(await screen.findByRole('tab', { name: 'News' })).toBeOnTheScreen();
+  expect(screen.getByText('New')).toBeOnTheScreen();
+});
+
+test('a weekday shows its dishes', async () => {
+  await renderApp({ link, upserts: { posts: [buildMenu()] } });
+
+  await userEvent.press(await screen.findByRole('tab', { name: 'Thursday' }));
+
+  expect(screen.getByText('Falafel')).toBeOnTheScreen();
+});
+
+test('next week’s menu is reachable once it is published', async () => {
+  const { server } = await renderApp({ link });
+  await screen.findByText('Menu not yet published');
+  expect(screen.queryByRole('button', { name: 'Next week' })).toBeNull();
+
+  const menuWeek = addWeeks(toIsoWeek(Date.now()), 1);
+  await act(async () => server.publish({ upserts: { posts: [buildMenu({ menuWeek })] } }));
+  await userEvent.press(await screen.findByRole('button', { name: 'Next week' }));
+
+  expect(screen.getByText('Soup')).toBeOnTheScreen();
+});
+
+test('a menu without days shows its text and photo', async () => {
+  const menu = buildMenu({ menuDays: [], body: 'Buffet all week', images: [buildImage()] });
+  await renderApp({ link, upserts: { posts: [menu] } });
+
+  expect(await screen.findByText('Buffet all week')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Image' })).toBeOnTheScreen();
+  expect(screen.queryByRole('tab', { name: 'Monday' })).toBeNull();
+});
+
+test('older posts that failed to load can be retried', async () => {
+  const olderPost = buildPost({ title: 'Older post', sequence: 1 });
+  mockApi.use(
+    http.get(`${apiUrl}/posts`, () => respondWithError(503, 'unavailable'), { once: true }),
+    http.get(`${apiUrl}/posts`, () => HttpResponse.json([olderPost])),
+  );
+  await renderApp({ link, upserts: { posts: [buildPost({ sequence: 2, previousPostId: olderPost.id })] } });
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Try again' }));
+
+  expect(await screen.findByText('Older post')).toBeOnTheScreen();
+});
+
+test('a link in a post opens', async () => {
+  const post = buildPost({ body: 'See https://jobfair.example.org for more.' });
+  const { clients } = await renderApp({ link: `posts/${post.id}`, upserts: { posts: [post] } });
+
+  await userEvent.press(await screen.findByRole('link'));
+
+  expect(clients.links.openUrl).toHaveBeenCalledWith('https://jobfair.example.org');
+});
+
+test('a post that is removed while open is no longer available', async () => {
+  const post = buildPost();
+  mockApi.use(http.get(`${apiUrl}/posts/:postId`, () => respondWithError(404, 'not_found')));
+  const { server } = await renderApp({ link: `posts/${post.id}`, upserts: { posts: [post] } });
+
+  await act(async () => server.publish({ deletions: [{ collection: 'posts', id: post.id }] }));
+
+  expect(await screen.findByText('This is no longer available')).toBeOnTheScreen();
+});
