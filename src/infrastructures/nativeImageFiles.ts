@@ -6,16 +6,13 @@ import { createId } from '../entities/ids';
 
 const { fs } = BlobUtil;
 
-/** On iOS, `Image` appends ".png" to a path that has no extension. Decoders take the format from the content. */
-const FILE_EXTENSION = '.image';
-
 /** iOS moves the app's directories on an update, so absolute paths are never stored. */
 function getStorageDirectory(): string {
   return `${fs.dirs.DocumentDir}/attachments`;
 }
 
 function getStoredPath(imageId: string): string {
-  return `${getStorageDirectory()}/${imageId}${FILE_EXTENSION}`;
+  return `${getStorageDirectory()}/${imageId}`;
 }
 
 async function createStorageDirectory(): Promise<void> {
@@ -46,9 +43,6 @@ export const nativeImageFiles: ImageFiles = {
     if (!(await fs.exists(path))) throw new Error(`No file is stored for imageId=${imageId}`);
     return `file://${path}`;
   },
-  listStoredIds: async () => {
-    const fileNames = (await fs.exists(getStorageDirectory())) ? await fs.ls(getStorageDirectory()) : [];
-    return fileNames.map((fileName) => fileName.replace(FILE_EXTENSION, ''));
-  },
+  listStoredIds: async () => ((await fs.exists(getStorageDirectory())) ? fs.ls(getStorageDirectory()) : []),
   deleteStoredFile: (imageId) => fs.unlink(getStoredPath(imageId)),
 };
