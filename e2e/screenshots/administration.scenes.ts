@@ -30,6 +30,12 @@ test('users', async ({ openPhone }) => {
   await captureScene(phone, 'role');
   await page.getByRole('radio', { name: /^Participant/ }).click();
 
+  await page.getByRole('button', { name: 'Dario Esposito, ' }).click();
+  await pressSheetButton(phone, /^Edit name and e-mail/);
+  await expect(page.getByText('Edit user')).toBeVisible();
+  await captureScene(phone, 'edit-user');
+  await page.getByRole('button', { name: 'Cancel' }).click();
+
   await page.getByRole('button', { name: 'Daniel Kovac, ' }).click();
   await pressSheetButton(phone, 'Deactivate');
   await expect(page.getByText('Deactivate Daniel Kovac?')).toBeVisible();
