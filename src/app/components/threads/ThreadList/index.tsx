@@ -23,6 +23,14 @@ const POSITION_OPTIONS = {
   animateAutoScrollToBottom: false,
 };
 
+/** FlashList does not keep its position during a jump, so the jump is repeated when a page has moved the entry. */
+async function scrollToEntry(list: FlashListRef<ThreadEntry> | null, entryId: string | undefined): Promise<void> {
+  const findIndex = () => Math.max(0, list?.props.data?.findIndex(({ id }) => id === entryId) ?? 0);
+  const index = findIndex();
+  await list?.scrollToIndex({ index, animated: false });
+  if (findIndex() !== index) await scrollToEntry(list, entryId);
+}
+
 /** The entries of a thread, opened at the latest. It pages the history in and moves the read position. */
 export function ThreadList({ thread, fetchPage, renderEntry, emptyState }: Props) {
   const { entries, unreadEntries, hasOlder } = thread;
@@ -57,11 +65,6 @@ export function ThreadList({ thread, fetchPage, renderEntry, emptyState }: Props
     setFirstNewVisibility((visibility) => (isVisible || visibility === 'seen' ? 'seen' : 'above'));
   };
 
-  function jumpToFirstNew(): void {
-    const firstNewIndex = rows.findIndex(({ id }) => id === firstNewId);
-    void list.current?.scrollToIndex({ index: Math.max(0, firstNewIndex), animated: false });
-  }
-
   if (entries.length === 0) return emptyState;
 
   return (
@@ -90,7 +93,7 @@ export function ThreadList({ thread, fetchPage, renderEntry, emptyState }: Props
       />
       {isAtStart && <HistoryStatus history={history} />}
       {!isAtStart && firstNewVisibility === 'above' && newEntries.length > 0 && (
-        <JumpButton direction="up" newCount={newEntries.length} isMinimum={!isComplete} onPress={jumpToFirstNew} />
+        <JumpButton direction="up" newCount={newEntries.length} isMinimum={!isComplete} onPress={() => void scrollToEntry(list.current, firstNewId ?? rows[0]?.id)} />
       )}
       {!isAtEnd && (
         <JumpButton
