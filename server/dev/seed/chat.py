@@ -6,8 +6,8 @@ from dev.seed.centre import Centre
 from dev.seed.images import Illustration, create_seed_image
 from skillyard.auth.sessions import Viewer
 from skillyard.chat.conversations import create_group_chat, open_direct_chat
-from skillyard.chat.messages import send_message
 from skillyard.chat.schemas import NewMessageRequest
+from skillyard.chat.sending import Submission, send_messages
 from skillyard.read_markers.updates import save_read_marker
 
 AMIRA = "Amira Yilmaz"
@@ -133,7 +133,7 @@ async def create_message(centre: Centre, *, conversation_id: UUID, chat: SeedCha
         if message.illustration:
             image_ids = [await create_seed_image(transaction, owner_id=sender.id, illustration=message.illustration)]
         request = NewMessageRequest(id=uuid4(), conversation_id=conversation_id, text=message.text, image_ids=image_ids)
-        await send_message(transaction, request=request, sender=Viewer(sender, session_id=uuid4()))
+        await send_messages(transaction, submissions=[Submission(request, Viewer(sender, session_id=uuid4()))])
         for name in set(chat.members).difference(message.unread_by):
             await save_read_marker(
                 transaction, user_id=centre.users[name].id, thread_id=conversation_id, read_sequence=transaction.version

@@ -2,8 +2,8 @@ from uuid import uuid4
 
 from skillyard.auth.sessions import Viewer
 from skillyard.change_log.transaction import begin_synced_write
-from skillyard.chat.messages import send_message
 from skillyard.chat.schemas import NewMessageRequest
+from skillyard.chat.sending import Submission, send_messages
 
 
 async def start_direct_chat(user, other_user):
@@ -21,9 +21,13 @@ def build_message(conversation_id, text="Hello", **fields):
     return {"id": str(uuid4()), "conversationId": conversation_id, "text": text, **fields}
 
 
+def build_submission(sender, payload):
+    return Submission(NewMessageRequest.model_validate(payload), Viewer(sender.user, session_id=uuid4()))
+
+
 async def create_message(runtime, *, sender, conversation_id, text="Hello", image_ids=()):
     """Send a message without a socket and return it as JSON. Its image URLs are not usable."""
-    request = NewMessageRequest.model_validate(build_message(conversation_id, text, imageIds=list(image_ids)))
+    submission = build_submission(sender, build_message(conversation_id, text, imageIds=list(image_ids)))
     async with begin_synced_write(runtime) as transaction:
-        message = await send_message(transaction, request=request, sender=Viewer(sender.user, session_id=uuid4()))
+        [message] = await send_messages(transaction, submissions=[submission])
     return message.model_dump(mode="json")
