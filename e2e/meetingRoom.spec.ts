@@ -89,6 +89,18 @@ test('video resumes after the network has changed', async ({ openRoomPage }) => 
   await expectPlayingVideo(getTile(trainerPage, trainee));
 });
 
+test('a socket that has silently died is replaced', async ({ openRoomPage }) => {
+  const { trainee, trainerUrl, traineeUrl } = await createMeeting();
+  const network = createSwitchableNetwork();
+  const [trainerPage, traineePage] = [await openRoomPage(trainerUrl), await openRoomPage(traineeUrl, network.attach)];
+  await expect(getTile(traineePage, trainee)).toBeVisible();
+
+  network.stall();
+  await pressButtons(traineePage, 'Mute');
+
+  await expect(getTile(trainerPage, trainee).getByLabel('Muted')).toBeVisible({ timeout: 30_000 });
+});
+
 test('a moderator mutes an attendee', async ({ openRoomPage }) => {
   const { trainee, trainerUrl, traineeUrl } = await createMeeting();
   const [trainerPage, traineePage] = [await openRoomPage(trainerUrl), await openRoomPage(traineeUrl)];

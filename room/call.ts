@@ -48,6 +48,10 @@ export function startCall(store: RoomStore, { roomId, token, withCamera }: Optio
     reportMediaChanges(listedMedia);
   }
 
+  function exitUnlessJoined(): void {
+    if (store.getState().ownPeerId === null) exitRoom(store, 'unreachable');
+  }
+
   function reportFailure(request: Promise<unknown>): void {
     request.catch(() => showNotice(store, 'That did not work. Please try again.'));
   }
@@ -58,7 +62,7 @@ export function startCall(store: RoomStore, { roomId, token, withCamera }: Optio
   document.addEventListener('visibilitychange', keepScreenAwake);
   keepScreenAwake();
   void mediaReady.then(() => {
-    setTimeout(() => store.getState().ownPeerId ?? exitRoom(store, 'unreachable'), JOIN_TIMEOUT_MS);
+    setTimeout(exitUnlessJoined, JOIN_TIMEOUT_MS);
   });
 
   const unsubscribe = store.subscribe((state, previousState) => {

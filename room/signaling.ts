@@ -10,8 +10,8 @@ import {
 } from './protocol';
 import { applyRoster, exitRoom, getMediaState, type RoomStore } from './store';
 
-export const HEARTBEAT_INTERVAL_MS = 5000;
-export const REQUEST_TIMEOUT_MS = 6000;
+const HEARTBEAT_INTERVAL_MS = 5000;
+const REQUEST_TIMEOUT_MS = 6000;
 
 class RequestError extends Error {
   constructor(readonly code: string) {

@@ -88,6 +88,10 @@ export function createSwitchableNetwork() {
       isConnected = false;
       routes.splice(0).forEach((route) => void route.close());
     },
+    /** Discards the traffic of the open WebSockets without closing them, as a lost mobile connection does. */
+    stall(): void {
+      routes.forEach((route) => route.onMessage(() => {}));
+    },
     reconnect(): void {
       isConnected = true;
     },

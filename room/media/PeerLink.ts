@@ -4,7 +4,7 @@ import type { RemoteMedia, Tracks } from '../store';
 export const ANSWER_TIMEOUT_MS = 6000;
 
 /** How long a connection may stay in a state before the offerer replaces it. */
-export const STATE_TIMEOUTS_MS: Partial<Record<RTCPeerConnectionState, number>> = {
+const STATE_TIMEOUTS_MS: Partial<Record<RTCPeerConnectionState, number>> = {
   connecting: 15_000,
   disconnected: 2000,
   failed: 1000,
@@ -12,7 +12,7 @@ export const STATE_TIMEOUTS_MS: Partial<Record<RTCPeerConnectionState, number>> 
 
 const MAX_SILENT_RETRY_COUNT = 2;
 
-export type Outbound = Tracks & { videoEncoding: RTCRtpEncodingParameters };
+type Outbound = Tracks & { videoEncoding: RTCRtpEncodingParameters };
 
 type Options = {
   /** Exactly one side of a link offers, so that offers never collide. */

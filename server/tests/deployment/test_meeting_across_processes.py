@@ -1,9 +1,9 @@
 import pytest
 
 from dev.processes import find_free_port, run_server_process
+from dev.programs import run_redis
 from tests.support.appointments import create_appointment
 from tests.support.meetings import RoomSocket, build_source, request_meeting
-from tests.support.programs import run_redis
 
 pytestmark = pytest.mark.deployment
 

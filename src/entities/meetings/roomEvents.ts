@@ -4,7 +4,7 @@
  * - `leave`: the user wants to return to the app.
  * - `rejoin`: the user wants to try again with a new link.
  */
-export const ROOM_EVENTS = ['closed', 'leave', 'rejoin'] as const;
+const ROOM_EVENTS = ['closed', 'leave', 'rejoin'] as const;
 
 export type RoomEvent = (typeof ROOM_EVENTS)[number];
 
