@@ -1,4 +1,4 @@
-from tests.support.appointments import create_appointment, create_series, list_appointments
+from tests.support.appointments import create_appointment, create_series, list_appointments, send_response
 from tests.support.groups import create_group_post, get_group, update_group_members
 from tests.support.images import create_image
 
@@ -138,3 +138,25 @@ async def test_the_statement_count_is_independent_of_the_added_member_count(
         await update_group_members(employee, group_id, added=further_users)
 
     assert len(statements_for_ten) == len(statements_for_one)
+
+
+async def test_a_membership_change_keeps_the_other_invitations(employee, participant, classmate, outsider, group_id):
+    appointment = await create_appointment(employee, groupId=group_id)
+    accepted = await send_response(participant, appointment, "accepted")
+    untouched_invitations = [item for item in accepted["invitations"] if item["userId"] != classmate.id]
+
+    await update_group_members(employee, group_id, added=[outsider], removed=[classmate])
+
+    [updated] = await list_appointments(employee)
+    assert [item for item in updated["invitations"] if item["userId"] != outsider.id] == untouched_invitations
+
+
+async def test_a_membership_change_is_announced_to_an_invitee_outside_the_group(
+    employee, classmate, outsider, group_id, connect_socket
+):
+    await create_appointment(employee, groupId=group_id, inviteeIds=[outsider.id])
+    socket = await connect_socket(outsider.token)
+
+    await update_group_members(employee, group_id, removed=[classmate])
+
+    assert await socket.receive_event("sync:available") == {}

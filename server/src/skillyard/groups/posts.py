@@ -10,7 +10,7 @@ from skillyard.core.errors import ConflictError, NotFoundError
 from skillyard.core.transaction import Transaction
 from skillyard.groups.permissions import get_joined_group
 from skillyard.groups.schemas import GroupPostSchema
-from skillyard.groups.sync import list_posts, load_group_posts, record_group_change
+from skillyard.groups.sync import list_posts, load_group_posts, record_group_change, serialize_posts
 from skillyard.images.attachments import attach_images, detach_images
 from skillyard.models.change_log import Collection
 from skillyard.models.groups import GroupPost
@@ -19,7 +19,7 @@ from skillyard.threads.history import match_history_page
 from skillyard.threads.schemas import NewThreadItemRequest
 
 POSTS_TABLE = GroupPost.metadata.tables[GroupPost.__tablename__]
-INSERT_POST = insert(POSTS_TABLE).on_conflict_do_nothing().returning(POSTS_TABLE.c.id)
+INSERT_POST = insert(POSTS_TABLE).on_conflict_do_nothing().returning(POSTS_TABLE)
 
 
 async def create_post(
@@ -30,20 +30,20 @@ async def create_post(
     values = dict(
         request, group_id=group_id, author_id=author.user.id, sequence=transaction.version, created_at=transaction.now
     )
-    if await transaction.session.scalar(INSERT_POST, values):
-        await attach_images(
-            transaction,
-            image_ids=request.image_ids,
-            collection=Collection.GROUP_POSTS,
-            holder_id=request.id,
-            scope_id=group_id,
-            actor_id=author.user.id,
-        )
-        _record_post_change(transaction, group_id=group_id, post_id=request.id, sequence=transaction.version)
+    row = (await transaction.session.execute(INSERT_POST, values)).one_or_none()
+    if row is None:
+        return await _get_resent_post(transaction, group_id=group_id, post_id=request.id, author=author)
 
-    [post] = await load_group_posts(transaction, ids=[request.id], viewer=author)
-    if (post.author_id, post.group_id) != (author.user.id, group_id):
-        raise ConflictError(f"id {request.id} belongs to another post", code="id_taken")
+    await attach_images(
+        transaction,
+        image_ids=request.image_ids,
+        collection=Collection.GROUP_POSTS,
+        holder_id=request.id,
+        scope_id=group_id,
+        actor_id=author.user.id,
+    )
+    _record_post_change(transaction, group_id=group_id, post_id=request.id, sequence=transaction.version)
+    [post] = await serialize_posts(transaction, rows=[row], viewer=author)
     return post
 
 
@@ -69,6 +69,15 @@ async def list_older_posts(
     await get_joined_group(transaction, group_id=group_id, actor=viewer.user)
     condition = match_history_page(GroupPost, is_in_thread=GroupPost.group_id == group_id, before=before)
     return await list_posts(transaction, condition=condition, viewer=viewer)
+
+
+async def _get_resent_post(
+    transaction: Transaction, *, group_id: UUID, post_id: UUID, author: Viewer
+) -> GroupPostSchema:
+    [post] = await load_group_posts(transaction, ids=[post_id], viewer=author)
+    if (post.author_id, post.group_id) != (author.user.id, group_id):
+        raise ConflictError(f"id {post_id} belongs to another post", code="id_taken")
+    return post
 
 
 def _record_post_change(transaction: SyncedTransaction, *, group_id: UUID, post_id: UUID, sequence: int) -> None:

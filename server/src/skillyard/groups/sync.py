@@ -1,7 +1,8 @@
 from collections.abc import Sequence
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import ColumnElement, Row, func, select
 
 from skillyard.auth.sessions import Viewer
 from skillyard.change_log.changes import record_change
@@ -43,6 +44,12 @@ async def list_posts(
     """Return the posts that match `condition`, oldest first. The caller checks that `viewer` may read them."""
     statement = select(GroupPost.__table__).where(condition).order_by(GroupPost.sequence)
     rows = (await transaction.session.execute(statement)).all()
+    return await serialize_posts(transaction, rows=rows, viewer=viewer)
+
+
+async def serialize_posts(
+    transaction: Transaction, *, rows: Sequence[Row[*tuple[Any, ...]]], viewer: Viewer
+) -> list[GroupPostSchema]:
     image_ids = [image_id for row in rows for image_id in row.image_ids]
     images = await load_images(transaction, image_ids=image_ids, session_id=viewer.session_id)
     return [
