@@ -10,11 +10,6 @@ from tests.support.appointments import (
 
 
 @pytest.fixture
-async def appointment(employee, participant):
-    return await create_appointment(employee, inviteeIds=[participant.id])
-
-
-@pytest.fixture
 def list_busy_users(admin, participant):
     async def list_users(start, **fields):
         body = {"userIds": [participant.id], **build_period(start), **fields}

@@ -4,6 +4,7 @@ import pytest
 
 from tests.support.appointments import (
     build_appointment_body,
+    build_period,
     create_appointment,
     create_series,
     list_appointments,
@@ -117,3 +118,13 @@ async def test_deleting_a_group_turns_its_members_into_personal_invitees(employe
 
     [synced] = await list_appointments(participant)
     assert (synced["groupId"], synced["invitations"][0]["personal"]) == (None, True)
+
+
+async def test_moving_a_finished_appointment_invites_the_current_members(clock, employee, editor, group_id):
+    appointment = await create_appointment(employee, groupId=group_id)
+    clock.advance(timedelta(days=2))
+    await update_group_members(employee, group_id, added=[editor])
+
+    moved = await update_appointment(employee, appointment, **build_period("2027-01-19 10:00"))
+
+    assert await list_appointments(editor) == [moved]

@@ -5,16 +5,10 @@ import pytest
 from tests.support.appointments import (
     build_period,
     cancel_appointment,
-    create_appointment,
     create_series,
     list_notices,
     update_appointment,
 )
-
-
-@pytest.fixture
-async def appointment(employee, participant):
-    return await create_appointment(employee, inviteeIds=[participant.id])
 
 
 async def test_an_invitation_names_time_and_place(participant, appointment):

@@ -1,19 +1,11 @@
-import pytest
-
 from tests.support.appointments import (
     build_period,
     cancel_appointment,
-    create_appointment,
     list_appointments,
     list_notices,
     send_response,
     update_appointment,
 )
-
-
-@pytest.fixture
-async def appointment(employee, participant):
-    return await create_appointment(employee, inviteeIds=[participant.id])
 
 
 async def test_the_organizer_syncs_a_response(employee, participant, appointment):

@@ -25,11 +25,6 @@ def list_mails_after(runtime, clock, deliver_mail):
     return list_mails
 
 
-@pytest.fixture
-async def appointment(employee, participant):
-    return await create_appointment(employee, inviteeIds=[participant.id])
-
-
 async def acknowledge_invitation(user):
     [notice] = await list_notices(user, "invitation")
     await user.client.post("/notifications/acknowledge", json={"ids": [notice["id"]]})
@@ -109,3 +104,7 @@ async def test_concurrent_jobs_queue_one_mail(runtime, clock, appointment, deliv
     await asyncio.gather(queue_urgent_mail(runtime), queue_urgent_mail(runtime))
 
     assert len(await deliver_mail()) == 1
+
+
+async def test_nothing_is_mailed_after_downtime_that_outlasted_the_appointment(appointment, list_mails_after):
+    assert await list_mails_after(minutes=48 * 60) == []

@@ -1,7 +1,16 @@
 import moment from 'moment';
 
 import type { Series } from '../appointments/appointment';
-import { addDays, addMonths, DAYS_PER_WEEK, getWeekStart, toDayKey, type DateInput, type DayKey } from '../dates';
+import {
+  addDays,
+  addMonths,
+  DAYS_PER_WEEK,
+  getDateParts,
+  getWeekStart,
+  toDayKey,
+  type DateInput,
+  type DayKey,
+} from '../dates';
 
 export const MAX_OCCURRENCE_COUNT = 260;
 
@@ -28,4 +37,24 @@ export function listSeriesDays(start: DateInput, { intervalWeeks, weekdays, unti
     monday = addDays(monday, intervalWeeks * DAYS_PER_WEEK);
   }
   return days;
+}
+
+/** The server reads weekdays in the centre's `timeZone`, where `start` can fall on another day than on the phone. */
+export function toCentreSeries(series: Series, start: number, timeZone: string | undefined): Series {
+  const centreDayOfMonth = Number(new Date(start).toLocaleDateString('en-GB', { timeZone, day: 'numeric' }));
+  const dayOffset = [-1, 1].find(
+    (offset) => getDateParts(addDays(toDayKey(start), offset)).dayOfMonth === centreDayOfMonth,
+  );
+  if (!dayOffset) return series;
+  return {
+    ...series,
+    weekdays: series.weekdays.map((weekday) =>
+      getWeekday(
+        moment()
+          .isoWeekday(weekday + dayOffset)
+          .toDate(),
+      ),
+    ),
+    until: addDays(series.until, dayOffset),
+  };
 }

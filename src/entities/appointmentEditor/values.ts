@@ -1,7 +1,7 @@
 import type { Appointment, Series } from '../appointments/appointment';
 import type { AppointmentFields } from '../appointments/writes';
 import { getInstantOnDay, getMinuteOfDay, MINUTE_MS, MINUTES_PER_HOUR, toDayKey, type DayKey } from '../dates';
-import { getWeekday, listSeriesDays } from './series';
+import { getWeekday, listSeriesDays, toCentreSeries } from './series';
 
 /** The editor's form. `start` and `end` are epoch milliseconds, and `inviteeIds` leaves out the group's members. */
 export type EditorValues = {
@@ -90,4 +90,11 @@ export function toAppointmentFields(values: EditorValues): AppointmentFields {
 export function alignStartWithSeries(values: EditorValues): EditorValues {
   const firstDay = values.series && listSeriesDays(values.start, values.series)[0];
   return firstDay ? moveStart(values, replaceDay(values.start, firstDay)) : values;
+}
+
+/** Returns the fields of a new appointment as the server of a centre in `timeZone` expects them. */
+export function toCreationFields(values: EditorValues, timeZone: string | undefined): AppointmentFields {
+  const aligned = alignStartWithSeries(values);
+  const series = aligned.series && toCentreSeries(aligned.series, aligned.start, timeZone);
+  return { ...toAppointmentFields(aligned), series };
 }

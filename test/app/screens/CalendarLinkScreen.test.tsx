@@ -7,9 +7,8 @@ import { renderApp } from '../../support/renderApp';
 const oldUrl = `${apiUrl}/calendar/old.ics`;
 const newUrl = `${apiUrl}/calendar/new.ics`;
 
-/** With a sheet open, the last match is the sheet's button. */
 async function pressButton(name: string) {
-  await fireEvent.press((await screen.findAllByRole('button', { name })).at(-1)!);
+  await fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function openScreen() {
@@ -26,7 +25,9 @@ async function openScreen() {
 async function confirmReset() {
   await pressButton('Reset link');
   await screen.findByText('Reset your calendar link?');
-  await pressButton('Reset link');
+  const [, confirmButton] = screen.getAllByRole('button', { name: 'Reset link' });
+  if (!confirmButton) throw new Error('The sheet has no "Reset link" button');
+  await fireEvent.press(confirmButton);
 }
 
 test('Copy puts the address on the clipboard', async () => {

@@ -62,7 +62,8 @@ async def update_appointment(
     if edit.period:
         time_zone = transaction.runtime.settings.time_zone
         edited = [_move_occurrence(item, anchor, edit.period, request.scope, time_zone) for item in edited]
-    if edit.changes_invitees:
+    # A finished appointment no longer follows its group, so moving it has to catch up on the members.
+    if edit.changes_invitees or (edit.period and anchor.end <= transaction.now):
         edited = await _update_invitees(transaction, occurrences=edited, edit=edit, organizer=actor)
 
     changes = [

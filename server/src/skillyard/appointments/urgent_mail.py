@@ -70,6 +70,8 @@ async def queue_urgent_mail(runtime: Runtime) -> None:
 def _queue_notice_mail(
     transaction: Transaction, *, appointment: AppointmentSchema, notices: list[ClaimedNotice]
 ) -> None:
+    if appointment.end <= transaction.now:
+        return
     latest = notices[-1]
     if latest.user_id in appointment.invitee_ids:
         subject = f"{TITLE_PREFIXES[_get_current_kind(appointment, notices)]}: {appointment.title}"

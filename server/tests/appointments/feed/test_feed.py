@@ -17,11 +17,6 @@ from tests.support.appointments import (
 
 
 @pytest.fixture
-async def appointment(employee, participant):
-    return await create_appointment(employee, inviteeIds=[participant.id])
-
-
-@pytest.fixture
 async def feed_url(participant):
     return (await participant.client.get("/calendar-link")).json()["url"]
 

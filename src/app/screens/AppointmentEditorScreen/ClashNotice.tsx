@@ -1,8 +1,9 @@
 import { StyleSheet } from 'react-native';
 
-import { toAppointmentFields, type EditorValues } from '../../../entities/appointmentEditor/values';
+import { toCreationFields, type EditorValues } from '../../../entities/appointmentEditor/values';
 import { NoticeBanner } from '../../components/NoticeBanner';
 import { useSession } from '../../contexts/SessionContext';
+import { useEntity } from '../../hooks/useCache';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useBusyUsers, type BusyUser } from '../../queries/busyUsers';
 import { ClashSheet } from './ClashSheet';
@@ -15,7 +16,7 @@ function describeClashes(busyUsers: BusyUser[], userId: string, isSeries: boolea
   const invitees = inviteeCount === 1 ? '1 invitee' : `${inviteeCount} invitees`;
   const when = isSeries ? 'on some of these dates' : 'at this time';
   if (inviteeCount === 0) return `You are busy ${when}`;
-  if (inviteeCount < busyUsers.length) return `You and ${invitees} are busy ${when}`;
+  if (inviteeCount < busyUsers.length) return `You and ${invitees} have clashes`;
   return `${invitees} ${inviteeCount === 1 ? 'is' : 'are'} busy ${when}`;
 }
 
@@ -24,7 +25,7 @@ export function ClashNotice({ values, inviteeIds, editedAppointmentId }: Props) 
   const { userId } = useSession();
   const isOnline = useIsOnline();
   const sheet = useOpenSheet<'clashes'>();
-  const { start, end, series } = toAppointmentFields(values);
+  const { start, end, series } = toCreationFields(values, useEntity('accounts', userId)?.timeZone);
   const request = { userIds: [userId, ...inviteeIds], start, end, series, ignoredAppointmentId: editedAppointmentId };
   const { data: busyUsers, isError, refetch } = useBusyUsers(request, { enabled: isOnline });
 

@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import { listChangedFields, type EditableField } from '../../../entities/appointmentEditor/changes';
 import { toEditorValues } from '../../../entities/appointmentEditor/values';
 import type { Appointment } from '../../../entities/appointments/appointment';
@@ -8,6 +10,7 @@ import { NoticeBanner } from '../../components/NoticeBanner';
 import { Text } from '../../components/Text';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useNow } from '../../hooks/useNow';
+import { spacing } from '../../styles/metrics';
 import type { Conflict } from './useAppointmentForm';
 
 type Props = { conflict: Conflict };
@@ -37,12 +40,19 @@ export function ConflictBanner({ conflict: { older, newer } }: Props) {
   useAnnouncement(`Not saved. ${TITLE}`);
 
   return (
-    <NoticeBanner tone="warning" title={TITLE} message="Your changes are kept below. Check them and save again.">
+    <NoticeBanner tone="warning" title={TITLE}>
       {lines.map((line) => (
-        <Text key={line} variant="secondary" weight="semibold" color="warning" numberOfLines={4}>
+        <Text key={line} variant="secondary" color="warning" numberOfLines={4}>
           {line}
         </Text>
       ))}
+      <Text variant="secondary" color="warning" style={styles.advice}>
+        Your own changes are kept below. Check them and save again.
+      </Text>
     </NoticeBanner>
   );
 }
+
+const styles = StyleSheet.create({
+  advice: { marginTop: spacing.sm },
+});

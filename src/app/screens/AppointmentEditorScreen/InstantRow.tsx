@@ -35,7 +35,9 @@ export function InstantRow({ label, instant, invalid = false, timeHint, onChange
       onPress={() => sheet.open(part)}
       style={[styles.button, invalid && styles.invalidButton]}
     >
-      <Text color={invalid ? 'danger' : 'text'}>{text}</Text>
+      <Text color={invalid ? 'danger' : 'text'} style={styles.buttonText}>
+        {text}
+      </Text>
     </Touchable>
   );
 
@@ -86,5 +88,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: 9,
     backgroundColor: colors.track,
   },
+  buttonText: { fontVariant: ['tabular-nums'] },
   invalidButton: { backgroundColor: colors.dangerContainer },
 }));

@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { moveStart } from '../../../entities/appointmentEditor/values';
 import type { Appointment, Series } from '../../../entities/appointments/appointment';
 import { formatSeries } from '../../../entities/appointments/formatting';
-import { formatDuration, MINUTE_MS } from '../../../entities/dates';
+import { formatDuration, MINUTE_MS, MINUTES_PER_DAY } from '../../../entities/dates';
+import { formatCount } from '../../../entities/text';
 import { FieldError } from '../../components/FieldError';
 import { ListRow } from '../../components/ListRow';
 import { ListSection } from '../../components/ListSection';
@@ -16,6 +17,14 @@ import type { SectionProps } from './sectionProps';
 import { useOpenSheet } from './useOpenSheet';
 
 type Props = SectionProps & { original: Appointment | undefined };
+
+function describeDuration(durationMs: number): string {
+  const minuteCount = Math.round(durationMs / MINUTE_MS);
+  const dayCount = Math.floor(minuteCount / MINUTES_PER_DAY);
+  const remainder = minuteCount % MINUTES_PER_DAY;
+  const parts = [dayCount > 0 && formatCount(dayCount, 'day'), remainder > 0 && formatDuration(remainder)];
+  return `Lasts ${parts.filter(Boolean).join(' ')}`;
+}
 
 export function TimeSection({ values, errors, original, onChange }: Props) {
   const now = useNow();
@@ -32,7 +41,7 @@ export function TimeSection({ values, errors, original, onChange }: Props) {
             label="End"
             instant={end}
             invalid={!!errors.end}
-            timeHint={end > start ? `Lasts ${formatDuration(Math.round((end - start) / MINUTE_MS))}` : errors.end}
+            timeHint={errors.end ?? describeDuration(end - start)}
             onChange={(instant) => onChange({ end: instant })}
           />
           <FieldError message={errors.end} style={styles.error} />

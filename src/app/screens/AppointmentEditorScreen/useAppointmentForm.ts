@@ -3,18 +3,14 @@ import { useState } from 'react';
 
 import { getChanges, listChangedFields, reapplyEdits } from '../../../entities/appointmentEditor/changes';
 import { appointmentSchema } from '../../../entities/appointmentEditor/schema';
-import {
-  alignStartWithSeries,
-  toAppointmentFields,
-  toEditorValues,
-  type EditorValues,
-} from '../../../entities/appointmentEditor/values';
+import { toCreationFields, toEditorValues, type EditorValues } from '../../../entities/appointmentEditor/values';
 import type { Appointment, SeriesScope } from '../../../entities/appointments/appointment';
 import { createId } from '../../../entities/ids';
 import { validateForm } from '../../../entities/validateForm';
 import { createAppointment, updateAppointment } from '../../../usecases/appointments/appointmentWrites';
 import type { WriteOutcome } from '../../../usecases/queue/enqueueWrite';
 import { useSession } from '../../contexts/SessionContext';
+import { useEntity } from '../../hooks/useCache';
 
 export type FormErrors = Partial<Record<keyof EditorValues, string>>;
 
@@ -30,6 +26,7 @@ type Options = { initialValues: EditorValues; appointment: Appointment | undefin
 
 export function useAppointmentForm({ initialValues, appointment }: Options) {
   const session = useSession();
+  const timeZone = useEntity('accounts', session.userId)?.timeZone;
   const [newId] = useState(createId);
   const [original, setOriginal] = useState(appointment);
   const [saveState, setSaveState] = useState<SaveState>({ status: 'editing' });
@@ -49,7 +46,7 @@ export function useAppointmentForm({ initialValues, appointment }: Options) {
   }
 
   function sendValues(scope: SeriesScope): Promise<WriteOutcome> {
-    if (!original) return createAppointment(session, newId, toAppointmentFields(alignStartWithSeries(values)));
+    if (!original) return createAppointment(session, newId, toCreationFields(values, timeZone));
     const changes = getChanges(toEditorValues(original), values);
     return updateAppointment(session, original, { changes, scope, revision: original.revision });
   }

@@ -6,7 +6,7 @@ import { spacing } from '../../../styles/metrics';
 import { createThemedStyles } from '../../../styles/theme';
 import { PickerCell } from './PickerCell';
 
-type Props = { title: string; columnCount: number; cells: ComponentProps<typeof PickerCell>[] };
+type Props = { title?: string; columnCount: number; cells: ComponentProps<typeof PickerCell>[] };
 
 export function PickerGrid({ title, columnCount, cells }: Props) {
   const styles = useStyles();
@@ -15,9 +15,11 @@ export function PickerGrid({ title, columnCount, cells }: Props) {
   );
   return (
     <View style={styles.grid}>
-      <Text variant="label" color="textSecondary" style={styles.title}>
-        {title}
-      </Text>
+      {!!title && (
+        <Text variant="label" color="textSecondary" style={styles.title}>
+          {title}
+        </Text>
+      )}
       {rows.map((row, rowIndex) => (
         <View key={rowIndex} style={styles.row}>
           {row.map((cell) => (

@@ -1,6 +1,6 @@
 import LaterIcon from '@material-symbols/svg-400/rounded/add.svg';
 import EarlierIcon from '@material-symbols/svg-400/rounded/remove.svg';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { formatMinuteOfDay, MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../../../../entities/dates';
 import { formatCount } from '../../../../entities/text';
@@ -22,6 +22,8 @@ type Props = {
 };
 
 const COLUMN_COUNT = 6;
+/** In a lower window the grids have no titles, so that every cell is visible without scrolling. */
+const MIN_WINDOW_HEIGHT_FOR_TITLES = 640;
 const HOURS = Array.from({ length: 24 }, (_, index) => index);
 const MINUTES = Array.from({ length: 12 }, (_, index) => index * 5);
 
@@ -29,6 +31,7 @@ const padNumber = (value: number) => String(value).padStart(2, '0');
 
 /** Any time in steps of five minutes takes two taps. The stepper reaches the minutes between. */
 export function TimeSheet({ minuteOfDay, hint, invalid, onChange, ...sheetProps }: Props) {
+  const hasTitles = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_TITLES;
   const selectedHour = Math.floor(minuteOfDay / MINUTES_PER_HOUR);
   const selectedMinute = minuteOfDay % MINUTES_PER_HOUR;
   const hourCells = HOURS.map((hour) => ({
@@ -72,8 +75,8 @@ export function TimeSheet({ minuteOfDay, hint, invalid, onChange, ...sheetProps 
           onPress={() => onChange(minuteOfDay + 1)}
         />
       </View>
-      <PickerGrid title="Hour" columnCount={COLUMN_COUNT} cells={hourCells} />
-      <PickerGrid title="Minute" columnCount={COLUMN_COUNT} cells={minuteCells} />
+      <PickerGrid title={hasTitles ? 'Hour' : undefined} columnCount={COLUMN_COUNT} cells={hourCells} />
+      <PickerGrid title={hasTitles ? 'Minute' : undefined} columnCount={COLUMN_COUNT} cells={minuteCells} />
     </BottomSheet>
   );
 }
