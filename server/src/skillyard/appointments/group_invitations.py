@@ -22,10 +22,10 @@ async def invite_group_members(
     """Invite users who joined the group to its unfinished appointments."""
     changes = [
         _replace_group_invitees(appointment, appointment.invitee_ids | set(user_ids))
-        for appointment in await _list_unfinished_appointments(transaction, group_id=group_id)
+        for appointment in await _list_unfinished_appointments(transaction, group_id=group_id, user_ids=user_ids)
         if not appointment.cancelled and not appointment.attendee_ids.issuperset(user_ids)
     ]
-    await save_changes(transaction, changes=changes, actor_id=actor_id)
+    await _save_invitee_changes(transaction, changes=changes, actor_id=actor_id)
 
 
 async def uninvite_group_members(
@@ -34,10 +34,10 @@ async def uninvite_group_members(
     """Take the group's unfinished appointments from users who left it, unless they are invited personally."""
     changes = [
         _replace_group_invitees(appointment, appointment.invitee_ids - set(user_ids))
-        for appointment in await _list_unfinished_appointments(transaction, group_id=group_id)
+        for appointment in await _list_unfinished_appointments(transaction, group_id=group_id, user_ids=user_ids)
         if (appointment.invitee_ids - appointment.personal_invitee_ids).intersection(user_ids)
     ]
-    await save_changes(transaction, changes=changes, actor_id=actor_id)
+    await _save_invitee_changes(transaction, changes=changes, actor_id=actor_id)
 
 
 async def record_group_rename(transaction: SyncedTransaction, *, group_id: UUID) -> None:
@@ -62,8 +62,22 @@ async def detach_group(transaction: SyncedTransaction, *, group_id: UUID) -> Non
     record_appointment_changes(transaction, appointment_ids=appointment_ids)
 
 
-async def _list_unfinished_appointments(transaction: SyncedTransaction, *, group_id: UUID) -> list[AppointmentSchema]:
-    return await list_appointments(transaction, Appointment.group_id == group_id, Appointment.end > transaction.now)
+async def _list_unfinished_appointments(
+    transaction: SyncedTransaction, *, group_id: UUID, user_ids: Collection[UUID]
+) -> list[AppointmentSchema]:
+    """Load only the invitations of `user_ids`. The others do not change, and a class has thousands in a term."""
+    is_unfinished = Appointment.end > transaction.now
+    return await list_appointments(
+        transaction, Appointment.group_id == group_id, is_unfinished, only_invitee_ids=user_ids
+    )
+
+
+async def _save_invitee_changes(
+    transaction: SyncedTransaction, *, changes: list[AppointmentChange], actor_id: UUID | None
+) -> None:
+    await save_changes(transaction, changes=changes, actor_id=actor_id)
+    # `save_changes` announces only to the invitees that were loaded.
+    record_appointment_changes(transaction, appointment_ids=[change.after.id for change in changes])
 
 
 def _replace_group_invitees(appointment: AppointmentSchema, member_ids: set[UUID]) -> AppointmentChange:

@@ -1,6 +1,8 @@
+from collections.abc import Iterable
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, literal_column, select
+from sqlalchemy import ColumnElement, Select, func, literal_column, select
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.orm import QueryableAttribute
 from sqlalchemy.types import JSON
@@ -8,36 +10,49 @@ from sqlalchemy.types import JSON
 from skillyard.appointments.requests import SeriesScope
 from skillyard.appointments.schemas import AppointmentSchema
 from skillyard.core.errors import AccessDeniedError, ConflictError, NotFoundError
+from skillyard.core.queries import match_any_id
 from skillyard.core.transaction import Transaction
 from skillyard.models.appointments import Appointment, AppointmentStatus, HistoryEntry, Invitation
 from skillyard.models.groups import Group
 
 
 def _select_child_rows(
-    model: type[Invitation | HistoryEntry], *, order_by: QueryableAttribute[UUID | int]
+    model: type[Invitation | HistoryEntry], *conditions: ColumnElement[bool], order_by: QueryableAttribute[UUID | int]
 ) -> ColumnElement[object]:
     """Aggregate an appointment's rows of `model` into a JSON array."""
     rows = func.json_agg(aggregate_order_by(literal_column(model.__tablename__), order_by))
     array = func.coalesce(rows, func.json_build_array(), type_=JSON)
-    return select(array).where(model.appointment_id == Appointment.id).scalar_subquery()
+    return select(array).where(model.appointment_id == Appointment.id, *conditions).scalar_subquery()
 
 
-SELECT_APPOINTMENTS = (
-    select(
-        Appointment.__table__,
-        Appointment.id.label("scope_id"),
-        Group.name.label("group_name"),
-        _select_child_rows(Invitation, order_by=Invitation.user_id).label("invitations"),
-        _select_child_rows(HistoryEntry, order_by=HistoryEntry.id).label("history"),
+def _select_appointments(*invitation_conditions: ColumnElement[bool]) -> Select[*tuple[Any, ...]]:
+    return (
+        select(
+            Appointment.__table__,
+            Appointment.id.label("scope_id"),
+            Group.name.label("group_name"),
+            _select_child_rows(Invitation, *invitation_conditions, order_by=Invitation.user_id).label("invitations"),
+            _select_child_rows(HistoryEntry, order_by=HistoryEntry.id).label("history"),
+        )
+        .outerjoin(Group, Group.id == Appointment.group_id)
+        .order_by(Appointment.start, Appointment.id)
     )
-    .outerjoin(Group, Group.id == Appointment.group_id)
-    .order_by(Appointment.start, Appointment.id)
-)
 
 
-async def list_appointments(transaction: Transaction, *conditions: ColumnElement[bool]) -> list[AppointmentSchema]:
-    """Return the matching appointments by start, with their invitations and history, in one statement."""
-    rows = await transaction.session.execute(SELECT_APPOINTMENTS.where(*conditions))
+SELECT_APPOINTMENTS = _select_appointments()
+
+
+async def list_appointments(
+    transaction: Transaction, *conditions: ColumnElement[bool], only_invitee_ids: Iterable[UUID] | None = None
+) -> list[AppointmentSchema]:
+    """Return the matching appointments by start, with their invitations and history, in one statement.
+
+    With `only_invitee_ids`, `invitations` leaves out every other user.
+    """
+    statement = SELECT_APPOINTMENTS
+    if only_invitee_ids is not None:
+        statement = _select_appointments(match_any_id(Invitation.user_id, only_invitee_ids))
+    rows = await transaction.session.execute(statement.where(*conditions))
     # With a Row, pydantic would raise and catch an AttributeError for each camelCase alias.
     return [AppointmentSchema.model_validate(row._asdict()) for row in rows]
 
