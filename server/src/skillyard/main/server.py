@@ -1,3 +1,5 @@
+import gc
+
 import uvicorn
 from starlette.types import ASGIApp
 
@@ -6,9 +8,18 @@ from skillyard.realtime import MAX_PACKET_BYTES
 
 SHUTDOWN_TIMEOUT_SECONDS = 10
 KEEP_ALIVE_SECONDS = 75
+GC_ALLOCATION_THRESHOLD = 50_000
+
+
+def tune_garbage_collector() -> None:
+    """With the defaults, the objects of one sync page trigger collections that also scan every imported module."""
+    gc.collect()
+    gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
 
 
 def create_http_server(asgi_app: ASGIApp, settings: Settings) -> uvicorn.Server:
+    tune_garbage_collector()
     config = uvicorn.Config(
         asgi_app,
         host=settings.host,
