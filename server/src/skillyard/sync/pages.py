@@ -54,11 +54,10 @@ async def _list_reset_scope_ids(transaction: Transaction, *, cursor: Cursor) -> 
 async def _list_changes(transaction: Transaction, *, cursor: Cursor) -> list[ChangePosition]:
     after = cursor.after or BEFORE_FIRST_CHANGE
     parameters = {**dict(cursor), **after._asdict(), "history_size": HISTORY_SIZE, "page_size": PAGE_SIZE}
+    rows = (await transaction.session.execute(SELECT_CHANGES, parameters)).all()
     return [
         ChangePosition(history_position, scope_id, Collection(collection), entity_id)
-        for history_position, scope_id, collection, entity_id in await transaction.session.execute(
-            SELECT_CHANGES, parameters
-        )
+        for history_position, scope_id, collection, entity_id in rows
     ]
 
 
