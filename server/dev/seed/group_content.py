@@ -2,14 +2,9 @@ from typing import NamedTuple
 
 from dev.seed.images import Illustration
 from dev.seed.people import ELECTRONICS_CLASS, MECHATRONICS_CLASS
+from dev.seed.timetable import AMIRA, JONAS, MICHAEL, PRIYA, SARA, TOBIAS
 
-AMIRA = "Amira Yilmaz"
-JONAS = "Jonas Novak"
 LENA = "Lena Haddad"
-MICHAEL = "Michael Okafor"
-PRIYA = "Priya Shah"
-SARA = "Sara Lindqvist"
-TOBIAS = "Tobias Brandt"
 
 
 class SeedPost(NamedTuple):

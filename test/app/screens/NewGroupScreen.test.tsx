@@ -69,6 +69,19 @@ test('a retry after a failure repeats the same request', async () => {
   expect(bodies[1]).toEqual(bodies[0]);
 });
 
+test('a retry with edited input has a new id', async () => {
+  await openForm('Exam practice');
+  const bodies = failCreations();
+  await pressButton('Create');
+  await screen.findByText('The group was not saved');
+
+  await fireEvent.changeText(screen.getByLabelText('Name'), 'Exam revision');
+  await pressButton('Create');
+
+  await waitFor(() => expect(bodies).toHaveLength(2));
+  expect(bodies[1]?.id).not.toBe(bodies[0]?.id);
+});
+
 test('cancelling asks before the input is discarded', async () => {
   await openForm('Exam practice');
 

@@ -1,7 +1,8 @@
 import RemoveIcon from '@material-symbols/svg-400/rounded/close.svg';
 import AddIcon from '@material-symbols/svg-400/rounded/person_add.svg';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
+import type { GroupFields } from '../../../entities/groups/groupForm';
 import { listMembers } from '../../../entities/groups/members';
 import { createId } from '../../../entities/ids';
 import { formatCount } from '../../../entities/text';
@@ -20,11 +21,18 @@ import type { ScreenProps } from '../../navigation/types';
 export function NewGroupScreen({ navigation }: ScreenProps<'NewGroup'>) {
   const session = useSession();
   const people = useCollection('people');
-  const [groupId] = useState(createId);
+  const lastAttempt = useRef({ input: '', groupId: '' });
   const [chosenIds, setChosenIds] = useState<string[]>([]);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const members = listMembers({ memberIds: chosenIds, ownerId: session.userId }, people);
   const memberIds = members.map(({ id }) => id);
+
+  function submitGroup(fields: GroupFields): Promise<void> {
+    // The server answers a known id with the earlier group, which would drop the edits made since that attempt.
+    const input = JSON.stringify([fields, memberIds]);
+    if (input !== lastAttempt.current.input) lastAttempt.current = { input, groupId: createId() };
+    return createGroup(session, { id: lastAttempt.current.groupId, ...fields, memberIds });
+  }
 
   return (
     <GroupForm
@@ -32,8 +40,8 @@ export function NewGroupScreen({ navigation }: ScreenProps<'NewGroup'>) {
       submitLabel="Create"
       initialValues={{ name: '', description: '' }}
       hasOtherChanges={memberIds.length > 0}
-      onSubmit={(fields) => createGroup(session, { id: groupId, ...fields, memberIds })}
-      onSaved={() => navigation.replace('GroupDetail', { groupId })}
+      onSubmit={submitGroup}
+      onSaved={() => navigation.replace('GroupDetail', { groupId: lastAttempt.current.groupId })}
     >
       <ListSection title={formatCount(memberIds.length + 1, 'member')} footer="Only members can read the group.">
         <ListRow title="Add members" icon={AddIcon} onPress={() => setIsSheetVisible(true)} />
