@@ -56,9 +56,8 @@ async def list_messages(
 ) -> list[MessageSchema]:
     """Return the messages that match `condition`, oldest first. The caller checks that `viewer` may read them."""
     statement = select(Message.__table__).where(condition).order_by(Message.sequence)
-    return await serialize_messages(
-        transaction, rows=(await transaction.session.execute(statement)).all(), viewer=viewer
-    )
+    rows = (await transaction.session.execute(statement)).all()
+    return await serialize_messages(transaction, rows=rows, viewer=viewer)
 
 
 async def serialize_messages(
@@ -68,7 +67,16 @@ async def serialize_messages(
     images = await load_images(transaction, image_ids=image_ids, session_id=viewer.session_id)
     return [
         MessageSchema(
-            **row._mapping, scope_id=row.conversation_id, images=[images[image_id] for image_id in row.image_ids]
+            id=row.id,
+            scope_id=row.conversation_id,
+            conversation_id=row.conversation_id,
+            sender_id=row.sender_id,
+            text=row.text,
+            image_ids=row.image_ids,
+            images=[images[image_id] for image_id in row.image_ids],
+            sequence=row.sequence,
+            deleted=row.deleted,
+            created_at=row.created_at,
         )
         for row in rows
     ]
