@@ -1,19 +1,15 @@
-import { useMutation } from '@tanstack/react-query';
-
 import type { Chat } from '../../../entities/chat/conversations';
-import { getErrorMessage } from '../../../entities/errorMessages';
 import { leaveGroupChat } from '../../../usecases/chat/conversations';
-import { ConfirmationSheet } from '../../components/ConfirmationSheet';
+import { RequestSheet } from '../../components/RequestSheet';
 import { useSession } from '../../contexts/SessionContext';
 
 type Props = { chat: Chat; visible: boolean; onClose: () => void; onLeft: () => void };
 
 export function LeaveSheet({ chat: { conversation, name }, visible, onClose, onLeft }: Props) {
   const session = useSession();
-  const departure = useMutation({ mutationFn: () => leaveGroupChat(session, conversation.id), onSuccess: onLeft });
 
   return (
-    <ConfirmationSheet
+    <RequestSheet
       destructive
       visible={visible}
       title={`Leave ${name}?`}
@@ -23,11 +19,8 @@ export function LeaveSheet({ chat: { conversation, name }, visible, onClose, onL
           : 'You are the last person in this chat, so it will be deleted with all its messages.'
       }
       confirmLabel="Leave"
-      submitting={departure.isPending}
-      error={departure.isError ? getErrorMessage(departure.error) : undefined}
-      onConfirm={() => departure.mutate()}
+      sendRequest={() => leaveGroupChat(session, conversation.id).then(onLeft)}
       onClose={onClose}
-      onHidden={departure.reset}
     />
   );
 }

@@ -93,7 +93,12 @@ export function ThreadList({ thread, fetchPage, renderEntry, emptyState }: Props
       />
       {isAtStart && <HistoryStatus history={history} />}
       {!isAtStart && firstNewVisibility === 'above' && newEntries.length > 0 && (
-        <JumpButton direction="up" newCount={newEntries.length} isMinimum={!isComplete} onPress={() => void scrollToEntry(list.current, firstNewId ?? rows[0]?.id)} />
+        <JumpButton
+          direction="up"
+          newCount={newEntries.length}
+          isMinimum={!isComplete}
+          onPress={() => void scrollToEntry(list.current, firstNewId ?? rows[0]?.id)}
+        />
       )}
       {!isAtEnd && (
         <JumpButton
