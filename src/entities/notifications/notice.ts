@@ -16,6 +16,8 @@ export type Notice = {
   body: string;
   /** The deep link path that a tap opens, such as `conversations/<id>`. */
   link: string;
+  /** The path of a list that shows the subject too. The notice is silent while that list is open. */
+  listLink?: string;
   /** The invitation that the notice's Accept and Decline actions answer. */
   invitationAppointmentId?: string;
 };

@@ -43,7 +43,8 @@ export async function updateNotices(session: Session, { hasPermission }: { hasPe
 
   function isSilent(notice: Notice): boolean {
     const isFromBeforeSignIn = previousLog === null && !recentKeys.has(notice.id);
-    const isOnScreen = threadNotices.includes(notice) && appState.isActive() && notice.link === session.currentLink;
+    const isSubjectOpen = notice.link === session.currentLink || notice.listLink === session.currentLink;
+    const isOnScreen = threadNotices.includes(notice) && appState.isActive() && isSubjectOpen;
     return !hasPermission || disabledKinds.includes(notice.kind) || isFromBeforeSignIn || isOnScreen;
   }
 
