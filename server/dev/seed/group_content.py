@@ -2,9 +2,7 @@ from typing import NamedTuple
 
 from dev.seed.images import Illustration
 from dev.seed.people import ELECTRONICS_CLASS, MECHATRONICS_CLASS
-from dev.seed.timetable import AMIRA, JONAS, MICHAEL, PRIYA, SARA, TOBIAS
-
-LENA = "Lena Haddad"
+from dev.seed.timetable import AMIRA, JONAS, LENA, MICHAEL, PRIYA, SARA, TOBIAS
 
 
 class SeedPost(NamedTuple):
