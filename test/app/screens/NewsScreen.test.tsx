@@ -1,7 +1,9 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { http, HttpResponse } from 'msw';
 
 import { addWeeks, toIsoWeek } from '../../../src/entities/news/menus';
+import { countNewsBadge } from '../../../src/entities/news/badge';
+import { getSnapshot } from '../../../src/usecases/session/session';
 import { buildImage } from '../../support/factories/images';
 import { buildMenu, buildPost } from '../../support/factories/news';
 import { apiUrl, mockApi, respondWithError } from '../../support/mockApi';
@@ -11,9 +13,9 @@ const link = 'news';
 
 beforeEach(() => {
   mockApi.use(
-    http.patch(`${apiUrl}/read-markers/:threadId`, async ({ params, request }) =>
-      HttpResponse.json({ id: params.threadId, scopeId: 'user', muted: false, ...((await request.json()) as object) }),
-    ),
+    // Read markers stay queued, where they already count.
+    http.patch(`${apiUrl}/read-markers/:threadId`, () => respondWithError(503, 'unavailable')),
+    http.get(`${apiUrl}/posts/:postId`, () => respondWithError(404, 'not_found')),
   );
 });
 
@@ -93,10 +95,26 @@ test('a link in a post opens', async () => {
 
 test('a post that is removed while open is no longer available', async () => {
   const post = buildPost();
-  mockApi.use(http.get(`${apiUrl}/posts/:postId`, () => respondWithError(404, 'not_found')));
   const { server } = await renderApp({ link: `posts/${post.id}`, upserts: { posts: [post] } });
 
   await act(async () => server.publish({ deletions: [{ collection: 'posts', id: post.id }] }));
 
   expect(await screen.findByText('This is no longer available')).toBeOnTheScreen();
+});
+
+test('opening the oldest unread post marks only that post as read', async () => {
+  const [older, newer] = [buildPost({ sequence: 1 }), buildPost({ sequence: 2 })];
+
+  const { session } = await renderApp({ link: `posts/${older.id}`, upserts: { posts: [older, newer] } });
+
+  await waitFor(() => expect(countNewsBadge(getSnapshot(session))).toBe(1));
+});
+
+test('opening a newer post leaves the older one unread', async () => {
+  const [older, newer] = [buildPost({ sequence: 1 }), buildPost({ sequence: 2, title: 'Newer' })];
+
+  const { session } = await renderApp({ link: `posts/${newer.id}`, upserts: { posts: [older, newer] } });
+
+  await screen.findByRole('heading', { name: 'Newer' });
+  expect(session.queue.store.getState().writes).toEqual([]);
 });

@@ -19,8 +19,8 @@ export function PostDetail({ post }: Props) {
   const navigation = useNavigation();
   const snapshot = useSnapshot();
   // The marker is one position, so it must not pass an older post that is still unread.
-  const isOldestUnread = listUnreadPosts(snapshot).at(-1)?.id === post.id;
-  useMarkThreadRead(NEWS_THREAD_ID, isOldestUnread ? post.sequence : 0);
+  const hasOlderUnreadPost = listUnreadPosts(snapshot).some(({ sequence }) => sequence < post.sequence);
+  useMarkThreadRead(NEWS_THREAD_ID, post.type === 'news' && !hasOlderUnreadPost ? post.sequence : 0);
 
   const dateText = post.publishedAt
     ? `Published ${formatDayAndTime(post.publishedAt, snapshot.now)}`

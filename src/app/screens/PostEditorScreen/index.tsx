@@ -90,7 +90,7 @@ export function PostEditorScreen({ navigation, route }: ScreenProps<'PostEditor'
       <FormScrollView contentStyle={saving.isPending && styles.readOnly}>
         {!isOnline && (
           <NoticeBanner
-            tone="neutral"
+            tone="warning"
             title="Offline"
             message="Saving and publishing need a connection. What you write stays on this phone."
             actions={[{ label: 'Finish later', onPress: () => setIsLeaving(true) }]}
