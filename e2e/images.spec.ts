@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test';
 
 import { getData } from './support/api';
-import { swipe } from './support/calendarViews';
 import { expect, test } from './support/fixtures';
 import { attachImages, createImageFile, uploadImage } from './support/images';
 import { savePost } from './support/news';
@@ -29,11 +28,21 @@ async function publishImages(imageCount: number) {
   return savePost(editor, { imageIds: images.map(({ id }) => id) });
 }
 
-async function pinchOpen(page: Page): Promise<void> {
+type Point = [x: number, y: number];
+
+/** Accelerates each finger along a line. Fixed timestamps keep its velocity independent of the machine's load. */
+async function dragFingers(page: Page, ...paths: { from: Point; to: Point }[]): Promise<void> {
   const session = await page.context().newCDPSession(page);
-  for (let step = 0; step <= 8; step++) {
-    const touchPoints = [-1, 1].map((side, id) => ({ id, x: 195 + side * (30 + step * 12), y: 420 }));
-    await session.send('Input.dispatchTouchEvent', { type: step === 0 ? 'touchStart' : 'touchMove', touchPoints });
+  const startSeconds = Date.now() / 1000;
+  for (let step = 0; step <= 20; step++) {
+    const interpolate = (start: number, end: number) => start + (end - start) * (step / 20) ** 2;
+    const touchPoints = paths.map(({ from: [startX, startY], to: [endX, endY] }, id) => ({
+      id,
+      x: interpolate(startX, endX),
+      y: interpolate(startY, endY),
+    }));
+    const type = step === 0 ? 'touchStart' : 'touchMove';
+    await session.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp: startSeconds + step * 0.01 });
   }
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
@@ -98,25 +107,33 @@ test('the feed loads thumbnails only', async ({ openPhone }) => {
   await expect(page.locator('img[src*="/full?"]')).toHaveCount(0);
 });
 
-test('the viewer swipes to the next image', async ({ openPhone }) => {
-  const post = await publishImages(2);
-  const phone = await openPhone(await createUser('participant', 'Amira Yilmaz'), { link: `posts/${post.id}` });
-  await phone.page.getByRole('button', { name: 'Image 1 of 2' }).click();
-  await expect(phone.page.getByRole('dialog')).toContainText('1 of 2');
+test.describe('the viewer', () => {
+  let page: Page;
 
-  await swipe(phone, 'left', 420);
+  test.beforeEach(async ({ openPhone }) => {
+    const post = await publishImages(2);
+    ({ page } = await openPhone(await createUser('participant', 'Amira Yilmaz'), { link: `posts/${post.id}` }));
+    await page.getByRole('button', { name: 'Image 1 of 2' }).click();
+    await expect(page.getByRole('dialog')).toContainText('1 of 2');
+  });
 
-  await expect(phone.page.getByRole('dialog')).toContainText('2 of 2');
-});
+  test('swipes to the next image', async () => {
+    await dragFingers(page, { from: [370, 420], to: [20, 420] });
 
-test('the viewer zooms with a pinch', async ({ openPhone }) => {
-  const post = await publishImages(1);
-  const { page } = await openPhone(await createUser('participant', 'Amira Yilmaz'), { link: `posts/${post.id}` });
-  await page.getByRole('button', { name: 'Image 1 of 1' }).click();
-  const image = page.getByRole('dialog').locator('img[src*="/full?"]');
-  await expect(image).toBeAttached();
+    await expect(page.getByRole('dialog')).toContainText('2 of 2');
+  });
 
-  await pinchOpen(page);
+  test('zooms with a pinch', async () => {
+    const image = page.getByRole('dialog').locator('img[src*="/full?"]').first();
 
-  await expect.poll(async () => (await image.boundingBox())?.width).toBeGreaterThan(600);
+    await dragFingers(page, { from: [165, 420], to: [45, 420] }, { from: [225, 420], to: [345, 420] });
+
+    await expect.poll(async () => (await image.boundingBox())?.width).toBeGreaterThan(600);
+  });
+
+  test('closes with a pull down', async () => {
+    await dragFingers(page, { from: [195, 350], to: [195, 700] });
+
+    await expect(page.getByRole('dialog')).toBeHidden();
+  });
 });

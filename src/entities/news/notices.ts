@@ -12,5 +12,5 @@ export function listNewsNotices(snapshot: Snapshot): Notice[] {
     unreadPosts.length === 1
       ? { title: latestPost.title, body: getExcerpt(latestPost.body) || 'New post', link: `posts/${latestPost.id}` }
       : { title: `${unreadPosts.length} new posts`, body: latestPost.title, link: 'news' };
-  return [{ id: 'news', contentKey: latestPost.id, kind: 'news', ...content }];
+  return [{ id: 'news', contentKey: latestPost.id, kind: 'news', listLink: 'news', ...content }];
 }

@@ -118,3 +118,14 @@ test('opening a newer post leaves the older one unread', async () => {
   await screen.findByRole('heading', { name: 'Newer' });
   expect(session.queue.store.getState().writes).toEqual([]);
 });
+
+test('a post that arrives while the feed is open does not notify', async () => {
+  const { server, session, notifications } = await renderApp({ link });
+  await screen.findByText('No news yet');
+
+  await act(async () => server.publish({ upserts: { posts: [buildPost()] } }));
+  await screen.findByText('Job fair');
+  await session.updateNotifications();
+
+  expect(notifications.getState().history).toEqual([]);
+});
