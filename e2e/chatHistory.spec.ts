@@ -56,7 +56,9 @@ test('deleting a message before the loaded history leaves no gap', async ({ open
   const deletionSync = phone.page.waitForResponse(async (response) =>
     (await response.text()).includes('"deleted":true'),
   );
-  await getData(michael.api.DELETE('/messages/{message_id}', { params: { path: { message_id: messages[2]!.id } } }));
+  await getData(
+    michael.api.DELETE('/messages/{message_id}', { params: { path: { message_id: messages[2]?.id ?? '' } } }),
+  );
   await deletionSync;
 
   await scrollUpTo(phone, 'Note 40');

@@ -15,16 +15,15 @@ import { waitUntil } from '../../support/waitUntil';
 
 const SEED = 20270111;
 const RUN_COUNT = 40;
-const THREAD_COUNT = 3;
 const TEST_TIMEOUT_MS = 180_000;
 
 type Step =
-  | { type: 'write'; threadIndex: number }
+  | { type: 'write'; threadIndex: 0 | 1 | 2 }
   | { type: 'fault'; fault: SendFault }
   | { type: 'reconnect' | 'disconnect' | 'restart' | 'sync' | 'wait' };
 
 const stepArbitrary: fc.Arbitrary<Step> = fc.oneof(
-  { weight: 3, arbitrary: fc.record({ type: fc.constant('write'), threadIndex: fc.nat(THREAD_COUNT - 1) }) },
+  { weight: 3, arbitrary: fc.record({ type: fc.constant('write'), threadIndex: fc.constantFrom(0, 1, 2) }) },
   {
     weight: 2,
     arbitrary: fc.record({ type: fc.constant('fault'), fault: fc.constantFrom('lostRequest', 'lostAcknowledgement') }),
@@ -48,10 +47,11 @@ function listShownTexts(session: Session, conversation: Conversation): string[] 
 
 async function runSteps(steps: Step[]): Promise<void> {
   const account = buildAccount();
-  const threads = Array.from({ length: THREAD_COUNT }, () => ({
+  const createThread = () => ({
     conversation: buildConversation([account.id, createId()]),
     writtenTexts: [] as string[],
-  }));
+  });
+  const threads = [createThread(), createThread(), createThread()] as const;
   let app = await startSession({
     account,
     upserts: { conversations: threads.map(({ conversation }) => conversation) },
@@ -66,7 +66,7 @@ async function runSteps(steps: Step[]): Promise<void> {
 
   for (const [stepIndex, step] of steps.entries()) {
     if (step.type === 'write') {
-      const { conversation, writtenTexts } = threads[step.threadIndex]!;
+      const { conversation, writtenTexts } = threads[step.threadIndex];
       const text = `Message ${stepIndex}`;
       await enqueueItem(app.session, { kind: 'sendMessage', threadId: conversation.id, text, attachments: [] });
       writtenTexts.push(text);

@@ -29,7 +29,7 @@ function listEntries(session: Session) {
 }
 
 function deleteFirstEntry(session: Session) {
-  const id = listEntries(session)[0]!.id;
+  const id = listEntries(session)[0]?.id ?? '';
   return enqueueItemDeletion(session, { kind: 'deleteMessage', id, threadId: conversation.id }, 'Deleting a message');
 }
 

@@ -40,7 +40,7 @@ class Submission(NamedTuple):
 
 class Audience(NamedTuple):
     is_group_chat: bool
-    active_member_ids: list[UUID]
+    active_member_ids: Sequence[UUID]
 
 
 async def send_messages(transaction: SyncedTransaction, *, submissions: Sequence[Submission]) -> list[MessageSchema]:
