@@ -178,6 +178,19 @@ test('the room with 200% text', async ({ openPhone }) => {
   sockets.forEach((socket) => socket.disconnect());
 });
 
+test('leaving other than through the room', async ({ openPhone }) => {
+  const trainer = await createUser('employee', 'Markus Olsen');
+  const { sourceId } = await createAppointmentSource(trainer, []);
+  const phone = await openPhone(trainer, { link: `appointments/${sourceId}` });
+  await pressMeetingButton(phone);
+  await getRoom(phone).getByRole('button', { name: 'Turn camera off' }).click();
+
+  // Like Android back, a link to a tab removes the screen.
+  await phone.openLink('profile');
+  await expect(phone.page.getByText('Leave the meeting?')).toBeVisible();
+  await captureScene(phone, 'back');
+});
+
 test('a full room', async ({ openPhone }) => {
   const trainer = await createUser('employee', 'Markus Olsen');
   const participants = await createParticipants(['Alma Young', 'Ben Carter', ...CLASS_NAMES]);

@@ -32,7 +32,8 @@ export function MeetingButton({ sourceType, sourceId, compact = false, variant, 
         variant={variant ?? (isRunning ? 'filled' : 'tonal')}
         compact={compact}
         disabled={!isOnline}
-        onPress={() => navigation.navigate('Meeting', { sourceType, sourceId })}
+        // A notification can open a screen over a call. `pop` reuses the Meeting screen, so that two calls never run.
+        onPress={() => navigation.navigate('Meeting', { sourceType, sourceId }, { pop: true })}
       />
       {!isOnline && !compact && (
         <Text variant="caption" color="textSecondary" align="center">

@@ -57,6 +57,17 @@ describe('the meeting button', () => {
     expect(await screen.findByRole('button', { name: 'Join meeting' })).toBeEnabled();
   });
 
+  test('returns to a call that another screen has covered', async () => {
+    const app = await startMeeting();
+    await emitFromRoom('load');
+    await act(() => app.openLink(`skillyard://appointments/${appointment.id}`));
+
+    await pressButton('Start meeting');
+
+    await expectRoomUrl(`${apiUrl}/rooms/1#token=1`);
+    expect(requestBodies).toHaveLength(1);
+  });
+
   test('is disabled offline', async () => {
     const app = await openAppointment();
 

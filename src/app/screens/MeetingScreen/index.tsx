@@ -1,8 +1,11 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
+import { StatusBar } from 'react-native';
 
 import type { MeetingSource } from '../../../entities/meetings/meeting';
 import { Screen } from '../../components/Screen';
 import type { ScreenProps } from '../../navigation/types';
+import { useTheme } from '../../styles/theme';
 import { ThemeProvider } from '../../styles/ThemeProvider';
 import { JoinAttempt } from './JoinAttempt';
 import { JoiningState } from './JoiningState';
@@ -10,10 +13,13 @@ import { PermissionState } from './PermissionState';
 import { useMediaPermissions } from './useMediaPermissions';
 
 export function MeetingScreen({ route }: ScreenProps<'Meeting'>) {
+  const isAppLight = useTheme().scheme === 'light';
+  const isCovered = !useIsFocused();
   return (
     <ThemeProvider colorScheme="dark">
+      {isCovered && isAppLight && <StatusBar barStyle="dark-content" />}
       <Screen grouped>
-        <MeetingContent source={route.params} />
+        <MeetingContent key={route.params.sourceId} source={route.params} />
       </Screen>
     </ThemeProvider>
   );
