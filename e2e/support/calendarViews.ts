@@ -56,6 +56,8 @@ export async function swipe({ page }: Phone, direction: 'left' | 'right', y = 24
       touchPoints: [{ x, y }],
     });
   }
+  // The finger rests before it lifts: after a fling, Chromium can use the next tap to stop it.
+  await page.waitForTimeout(100);
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await session.detach();
 }
