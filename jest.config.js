@@ -22,7 +22,8 @@ module.exports = {
   testEnvironment: 'node',
   testEnvironmentOptions: { customExportConditions: ['node', 'require', 'react-native'] },
   resolver: 'react-native-reanimated/jest/resolver',
-  transform: { '\\.(js|mjs|jsx|ts|tsx)$': 'babel-jest' },
+  // Jest runs CommonJS, so the lazy screens' `import()` becomes `require()`.
+  transform: { '\\.(js|mjs|jsx|ts|tsx)$': ['babel-jest', { plugins: ['@babel/plugin-transform-dynamic-import'] }] },
   transformIgnorePatterns: [`node_modules/(?!(${untranspiledPackages.join('|')})/)`],
   moduleNameMapper: { '\\.svg$': '<rootDir>/test/setup/SvgAsset.tsx' },
   globalSetup: '<rootDir>/test/setup/setTimeZone.ts',

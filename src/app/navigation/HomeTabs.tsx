@@ -20,11 +20,13 @@ import { NotificationPermissionSheet } from '../components/NotificationPermissio
 import { TabBar } from '../components/TabBar';
 import { useSnapshot } from '../hooks/useSnapshot';
 import { CalendarScreen } from '../screens/CalendarScreen';
-import { ChatsScreen } from '../screens/ChatsScreen';
-import { GroupsScreen } from '../screens/GroupsScreen';
-import { NewsScreen } from '../screens/NewsScreen';
-import { ProfileScreen } from '../screens/ProfileScreen';
+import { createLazyScreen } from './createLazyScreen';
 import type { TabParams } from './types';
+
+const ChatsScreen = createLazyScreen(async () => (await import('../screens/ChatsScreen')).ChatsScreen);
+const GroupsScreen = createLazyScreen(async () => (await import('../screens/GroupsScreen')).GroupsScreen);
+const NewsScreen = createLazyScreen(async () => (await import('../screens/NewsScreen')).NewsScreen);
+const ProfileScreen = createLazyScreen(async () => (await import('../screens/ProfileScreen')).ProfileScreen);
 
 const Tabs = createBottomTabNavigator<TabParams>();
 

@@ -1,11 +1,17 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
-import { RequestCodeScreen } from '../screens/RequestCodeScreen';
-import { SetPasswordScreen } from '../screens/SetPasswordScreen';
-import { SignInScreen } from '../screens/SignInScreen';
+import { createLazyScreen } from './createLazyScreen';
 import type { SignedOutParams } from './types';
 import { useNavigationTheme } from './useNavigationTheme';
+
+const RequestCodeScreen = createLazyScreen(
+  async () => (await import('../screens/RequestCodeScreen')).RequestCodeScreen,
+);
+const SetPasswordScreen = createLazyScreen(
+  async () => (await import('../screens/SetPasswordScreen')).SetPasswordScreen,
+);
+const SignInScreen = createLazyScreen(async () => (await import('../screens/SignInScreen')).SignInScreen);
 
 const Stack = createNativeStackNavigator<SignedOutParams>();
 

@@ -1,9 +1,17 @@
 import type { ManagedUser } from '../../../entities/account/managedUsers';
-import { AdminScreen } from '../../screens/AdminScreen';
-import { ChangePasswordScreen } from '../../screens/ChangePasswordScreen';
-import { RosterImportScreen } from '../../screens/RosterImportScreen';
-import { UserEditorScreen } from '../../screens/UserEditorScreen';
+import { createLazyScreen } from '../createLazyScreen';
 import { Stack } from '../Stack';
+
+const AdminScreen = createLazyScreen(async () => (await import('../../screens/AdminScreen')).AdminScreen);
+const ChangePasswordScreen = createLazyScreen(
+  async () => (await import('../../screens/ChangePasswordScreen')).ChangePasswordScreen,
+);
+const RosterImportScreen = createLazyScreen(
+  async () => (await import('../../screens/RosterImportScreen')).RosterImportScreen,
+);
+const UserEditorScreen = createLazyScreen(
+  async () => (await import('../../screens/UserEditorScreen')).UserEditorScreen,
+);
 
 export type AccountRouteParams = {
   Admin: { section?: 'users' | 'deletionRequests' } | undefined;

@@ -1,6 +1,12 @@
-import { AppointmentEditorScreen } from '../../screens/AppointmentEditorScreen';
-import { CalendarLinkScreen } from '../../screens/CalendarLinkScreen';
+import { createLazyScreen } from '../createLazyScreen';
 import { Stack } from '../Stack';
+
+const AppointmentEditorScreen = createLazyScreen(
+  async () => (await import('../../screens/AppointmentEditorScreen')).AppointmentEditorScreen,
+);
+const CalendarLinkScreen = createLazyScreen(
+  async () => (await import('../../screens/CalendarLinkScreen')).CalendarLinkScreen,
+);
 
 export type AppointmentEditorRouteParams = {
   /** One of: the appointment to edit, the one to copy, or a new one's `start` (ISO 8601) or `day` (YYYY-MM-DD). */

@@ -1,5 +1,9 @@
-import { AppointmentDetailScreen } from '../../screens/AppointmentDetailScreen';
+import { createLazyScreen } from '../createLazyScreen';
 import { Stack } from '../Stack';
+
+const AppointmentDetailScreen = createLazyScreen(
+  async () => (await import('../../screens/AppointmentDetailScreen')).AppointmentDetailScreen,
+);
 
 export type AppointmentRouteParams = {
   AppointmentDetail: { appointmentId: string };

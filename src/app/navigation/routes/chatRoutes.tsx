@@ -1,8 +1,16 @@
-import { ChatSettingsScreen } from '../../screens/ChatSettingsScreen';
-import { ConversationScreen } from '../../screens/ConversationScreen';
-import { NewChatScreen } from '../../screens/NewChatScreen';
-import { NewGroupChatScreen } from '../../screens/NewGroupChatScreen';
+import { createLazyScreen } from '../createLazyScreen';
 import { Stack } from '../Stack';
+
+const ChatSettingsScreen = createLazyScreen(
+  async () => (await import('../../screens/ChatSettingsScreen')).ChatSettingsScreen,
+);
+const ConversationScreen = createLazyScreen(
+  async () => (await import('../../screens/ConversationScreen')).ConversationScreen,
+);
+const NewChatScreen = createLazyScreen(async () => (await import('../../screens/NewChatScreen')).NewChatScreen);
+const NewGroupChatScreen = createLazyScreen(
+  async () => (await import('../../screens/NewGroupChatScreen')).NewGroupChatScreen,
+);
 
 export type ChatRouteParams = {
   Conversation: { conversationId: string };

@@ -1,7 +1,11 @@
-import { EditGroupScreen } from '../../screens/EditGroupScreen';
-import { GroupDetailScreen } from '../../screens/GroupDetailScreen';
-import { NewGroupScreen } from '../../screens/NewGroupScreen';
+import { createLazyScreen } from '../createLazyScreen';
 import { Stack } from '../Stack';
+
+const EditGroupScreen = createLazyScreen(async () => (await import('../../screens/EditGroupScreen')).EditGroupScreen);
+const GroupDetailScreen = createLazyScreen(
+  async () => (await import('../../screens/GroupDetailScreen')).GroupDetailScreen,
+);
+const NewGroupScreen = createLazyScreen(async () => (await import('../../screens/NewGroupScreen')).NewGroupScreen);
 
 export type GroupRouteParams = {
   GroupDetail: { groupId: string };

@@ -1,6 +1,8 @@
 import type { MeetingSource } from '../../../entities/meetings/meeting';
-import { MeetingScreen } from '../../screens/MeetingScreen';
+import { createLazyScreen } from '../createLazyScreen';
 import { Stack } from '../Stack';
+
+const MeetingScreen = createLazyScreen(async () => (await import('../../screens/MeetingScreen')).MeetingScreen);
 
 export type MeetingRouteParams = {
   Meeting: MeetingSource;

@@ -1,9 +1,17 @@
 import type { IsoWeek } from '../../../entities/news/menus';
 import type { Post } from '../../../entities/news/posts';
-import { PostDetailScreen } from '../../screens/PostDetailScreen';
-import { PostDraftsScreen } from '../../screens/PostDraftsScreen';
-import { PostEditorScreen } from '../../screens/PostEditorScreen';
+import { createLazyScreen } from '../createLazyScreen';
 import { Stack } from '../Stack';
+
+const PostDetailScreen = createLazyScreen(
+  async () => (await import('../../screens/PostDetailScreen')).PostDetailScreen,
+);
+const PostDraftsScreen = createLazyScreen(
+  async () => (await import('../../screens/PostDraftsScreen')).PostDraftsScreen,
+);
+const PostEditorScreen = createLazyScreen(
+  async () => (await import('../../screens/PostEditorScreen')).PostEditorScreen,
+);
 
 export type NewsRouteParams = {
   PostDetail: { postId: string };

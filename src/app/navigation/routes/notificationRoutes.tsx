@@ -1,6 +1,12 @@
-import { NotificationListScreen } from '../../screens/NotificationListScreen';
-import { NotificationSettingsScreen } from '../../screens/NotificationSettingsScreen';
+import { createLazyScreen } from '../createLazyScreen';
 import { Stack } from '../Stack';
+
+const NotificationListScreen = createLazyScreen(
+  async () => (await import('../../screens/NotificationListScreen')).NotificationListScreen,
+);
+const NotificationSettingsScreen = createLazyScreen(
+  async () => (await import('../../screens/NotificationSettingsScreen')).NotificationSettingsScreen,
+);
 
 export type NotificationRouteParams = {
   NotificationList: undefined;
