@@ -4,6 +4,8 @@ import type { Session } from '../session/session';
 
 /** The phone reports neither a changed time zone nor a trigger that is late. */
 const CHECK_INTERVAL_MS = 60_000;
+/** The first update schedules every trigger again, which must not delay the first frame. */
+const FIRST_UPDATE_DELAY_MS = 500;
 
 /** Updates notices and triggers after every change until the returned function is called. */
 export function keepNotificationsCurrent(session: Session): Unsubscribe {
@@ -17,17 +19,18 @@ export function keepNotificationsCurrent(session: Session): Unsubscribe {
   }
 
   socket.on('notification:new', receiveNotification);
-  const timer = setInterval(update, CHECK_INTERVAL_MS);
+  const firstUpdateTimer = setTimeout(update, FIRST_UPDATE_DELAY_MS);
+  const checkTimer = setInterval(update, CHECK_INTERVAL_MS);
   const subscriptions = [
     cache.store.subscribe(update),
     queue.store.subscribe(update),
     clients.appState.subscribe(update),
   ];
-  update();
 
   return () => {
     socket.off('notification:new', receiveNotification);
-    clearInterval(timer);
+    clearTimeout(firstUpdateTimer);
+    clearInterval(checkTimer);
     subscriptions.forEach((unsubscribe) => unsubscribe());
   };
 }
