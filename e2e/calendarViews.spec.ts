@@ -1,4 +1,4 @@
-import { addDays, addMonths, formatLongDate, getDateParts } from '../src/entities/dates';
+import { addDays, addMonths, formatLongDate, getDateParts, getMonthStart } from '../src/entities/dates';
 import {
   getDayOfNextWeek,
   getEntry,
@@ -42,6 +42,18 @@ test('a swipe shows the next month, and "Today" returns', async () => {
   await phone.page.getByRole('button', { name: 'Go to today' }).click();
 
   await expect(phone.page.getByRole('heading', { name: `Today · ${formatLongDate(monday, monday)}` })).toBeVisible();
+});
+
+test('a swipe with the preview’s mouse does not press the day under it', async () => {
+  const { mouse } = phone.page;
+  await mouse.move(300, 240);
+  await mouse.down();
+  await mouse.move(100, 240, { steps: 8 });
+  await mouse.up();
+
+  await expect(
+    phone.page.getByRole('heading', { name: formatLongDate(getMonthStart(addMonths(monday, 1)), monday) }),
+  ).toBeVisible();
 });
 
 test('a swipe over the list shows the next day', async () => {

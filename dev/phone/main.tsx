@@ -6,6 +6,7 @@ import { createRootComponent } from '../../src/main';
 import { apiUrl } from '../apiUrl';
 import { createStandIns } from '../standIns/createStandIns';
 import { NotificationBanners } from '../standIns/NotificationBanners';
+import { cancelClickAfterDrag } from './cancelClickAfterDrag';
 import { setFontScale } from './fontScale';
 import { SystemBars } from './SystemBars';
 
@@ -33,6 +34,7 @@ function Phone() {
   );
 }
 
+cancelClickAfterDrag();
 createRoot(document.getElementById('root') as HTMLElement).render(<Phone />);
 window.phone = { controls, setFontScale };
 window.frameElement?.dispatchEvent(new Event('phoneready'));
