@@ -39,6 +39,11 @@ export default defineConfig(({ mode }) => ({
     emptyOutDir: true,
     chunkSizeWarningLimit: Infinity,
     reportCompressedSize: false,
-    rolldownOptions: { input: pages, moduleTypes },
+    rolldownOptions: {
+      input: pages,
+      moduleTypes,
+      // Otherwise every module that the launch shares with a lazy screen becomes a file of its own.
+      output: { codeSplitting: { groups: [{ name: 'launch', tags: ['$initial'], test: /node_modules|src/ }] } },
+    },
   },
 }));
