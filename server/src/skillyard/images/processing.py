@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from io import BytesIO
+from tempfile import TemporaryFile
 
 from PIL import Image, ImageCms, ImageOps, UnidentifiedImageError
 from pillow_heif import register_heif_opener
@@ -117,6 +118,8 @@ def _convert_cmyk_to_srgb(image: Image.Image) -> Image.Image:
 
 
 def _encode_image(image: Image.Image, *, output_format: str, quality: int) -> bytes:
-    output = BytesIO()
-    image.save(output, output_format, quality=quality, icc_profile=image.info["icc_profile"])
-    return output.getvalue()
+    # Pillow's JPEG encoder releases the GIL only when it writes to a file descriptor.
+    with TemporaryFile() as output:
+        image.save(output, output_format, quality=quality, icc_profile=image.info["icc_profile"])
+        output.seek(0)
+        return output.read()
