@@ -20,12 +20,12 @@ async def send_queued_mail(runtime: Runtime) -> None:
 
 
 async def _send_next_mail(runtime: Runtime) -> bool:
-    """Send the mail that has been due longest and return whether one was sent."""
+    """Send the mail that has been due longest, bulk mail last, and return whether one was sent."""
     async with begin_write(runtime) as transaction:
         mail = await transaction.session.scalar(
             select(QueuedMail)
             .where(QueuedMail.next_attempt_at <= transaction.now)
-            .order_by(QueuedMail.next_attempt_at)
+            .order_by(QueuedMail.is_bulk, QueuedMail.next_attempt_at)
             .limit(1)
             .with_for_update(skip_locked=True)
         )

@@ -17,6 +17,7 @@ class QueuedMail(Base):
     recipient: Mapped[str]
     subject: Mapped[str]
     body: Mapped[str]
+    is_bulk: Mapped[bool] = mapped_column(default=False)
     attempt_count: Mapped[int] = mapped_column(default=0)
     next_attempt_at: Mapped[datetime] = mapped_column(index=True)
     created_at: Mapped[datetime]
