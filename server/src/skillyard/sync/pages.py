@@ -1,5 +1,6 @@
 from collections import defaultdict
 from collections.abc import Sequence
+from typing import NamedTuple
 from uuid import UUID
 
 from skillyard.auth.sessions import Viewer
@@ -17,6 +18,12 @@ HISTORY_SIZE = 50
 BEFORE_FIRST_CHANGE = ChangePosition(-1, UUID(int=0), Collection.ACCOUNTS, UUID(int=0))
 
 Upserts = dict[Collection, Sequence[SyncedSchema]]
+NO_UPSERTS: Upserts = {collection: [] for collection in Collection}
+
+
+class Changes(NamedTuple):
+    ids_by_collection: dict[Collection, list[UUID]]
+    last_position: ChangePosition | None  # Set when the page is full, so that another follows.
 
 
 async def read_sync_page(runtime: Runtime, *, viewer: Viewer, cursor: Cursor | None) -> SyncPageSchema:
@@ -24,12 +31,15 @@ async def read_sync_page(runtime: Runtime, *, viewer: Viewer, cursor: Cursor | N
     async with begin_read(runtime) as transaction:
         cursor, has_changes = await _resolve_cursor(transaction, user_id=viewer.user.id, cursor=cursor)
     if not has_changes:
-        return _build_page(cursor, reset_scope_ids=[], changes=[], upserts={})
+        return _build_page(cursor, reset_scope_ids=[], changes=Changes({}, None), upserts={})
 
     async with begin_snapshot(runtime) as transaction:
         reset_scope_ids = await _list_reset_scope_ids(transaction, cursor=cursor)
         changes = await _list_changes(transaction, cursor=cursor)
-        upserts = await _load_entities(transaction, changes=changes, viewer=viewer)
+        upserts = {
+            collection: await LOADERS[collection](transaction, ids=ids, viewer=viewer)
+            for collection, ids in changes.ids_by_collection.items()
+        }
     return _build_page(cursor, reset_scope_ids=reset_scope_ids, changes=changes, upserts=upserts)
 
 
@@ -51,41 +61,35 @@ async def _list_reset_scope_ids(transaction: Transaction, *, cursor: Cursor) -> 
     return list(await transaction.session.scalars(SELECT_RESET_SCOPE_IDS, dict(cursor)))
 
 
-async def _list_changes(transaction: Transaction, *, cursor: Cursor) -> list[ChangePosition]:
+async def _list_changes(transaction: Transaction, *, cursor: Cursor) -> Changes:
     after = cursor.after or BEFORE_FIRST_CHANGE
     parameters = {**dict(cursor), **after._asdict(), "history_size": HISTORY_SIZE, "page_size": PAGE_SIZE}
     rows = (await transaction.session.execute(SELECT_CHANGES, parameters)).all()
+    ids_by_name: dict[str, list[UUID]] = defaultdict(list)
+    for _history_position, _scope_id, collection_name, entity_id in rows:
+        ids_by_name[collection_name].append(entity_id)
+    return Changes(
+        ids_by_collection={Collection(name): ids for name, ids in ids_by_name.items()},
+        last_position=ChangePosition(*rows[-1]) if len(rows) == PAGE_SIZE else None,
+    )
+
+
+def _list_deletions(changes: Changes, upserts: Upserts) -> list[DeletionSchema]:
     return [
-        ChangePosition(history_position, scope_id, Collection(collection), entity_id)
-        for history_position, scope_id, collection, entity_id in rows
+        DeletionSchema(collection=collection, id=entity_id)
+        for collection, ids in changes.ids_by_collection.items()
+        for entity_id in set(ids) - {entity.id for entity in upserts[collection]}
     ]
 
 
-async def _load_entities(transaction: Transaction, *, changes: list[ChangePosition], viewer: Viewer) -> Upserts:
-    ids_by_collection: dict[Collection, list[UUID]] = defaultdict(list)
-    for change in changes:
-        ids_by_collection[change.collection].append(change.entity_id)
-    return {
-        collection: await LOADERS[collection](transaction, ids=ids, viewer=viewer)
-        for collection, ids in ids_by_collection.items()
-    }
-
-
-def _build_page(
-    cursor: Cursor, *, reset_scope_ids: list[UUID], changes: list[ChangePosition], upserts: Upserts
-) -> SyncPageSchema:
-    has_more = len(changes) == PAGE_SIZE
-    progress = {"after": changes[-1]} if has_more else {"since": cursor.until, "after": None}
-    loaded_ids = {collection: {entity.id for entity in entities} for collection, entities in upserts.items()}
+def _build_page(cursor: Cursor, *, reset_scope_ids: list[UUID], changes: Changes, upserts: Upserts) -> SyncPageSchema:
+    since = cursor.since if changes.last_position else cursor.until
+    next_cursor = Cursor(**dict(cursor) | {"since": since, "after": changes.last_position})
     return SyncPageSchema(
-        cursor=encode_cursor(cursor.model_copy(update=progress)),
-        has_more=has_more,
+        cursor=encode_cursor(next_cursor),
+        has_more=changes.last_position is not None,
         version=cursor.until,
         reset_scope_ids=reset_scope_ids,
-        deletions=[
-            DeletionSchema(collection=change.collection, id=change.entity_id)
-            for change in changes
-            if change.entity_id not in loaded_ids[change.collection]
-        ],
-        upserts=UpsertsSchema.model_validate({item.value: upserts.get(item, []) for item in Collection}),
+        deletions=_list_deletions(changes, upserts),
+        upserts=UpsertsSchema.model_validate(NO_UPSERTS | upserts),
     )

@@ -32,7 +32,7 @@ async def load_people(transaction: Transaction, *, ids: Sequence[UUID], viewer: 
             active=is_active,
             photo_url=build_photo_url(image_id=photo_id) if photo_id else None,
         )
-        for user_id, display_name, role, is_active, photo_id in rows
+        for user_id, display_name, role, is_active, photo_id in rows.all()
     ]
 
 
