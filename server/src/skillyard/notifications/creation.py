@@ -1,16 +1,22 @@
-from collections.abc import Iterable
+import asyncio
+from collections.abc import Iterable, Sequence
 from dataclasses import dataclass, fields
 from datetime import datetime
+from functools import partial
 from uuid import UUID, uuid5
 
 from sqlalchemy import text
 
 from skillyard.change_log.changes import record_change
 from skillyard.change_log.transaction import SyncedTransaction
+from skillyard.core.runtime import Runtime
 from skillyard.models.change_log import Collection
 from skillyard.models.notifications import NotificationKind
 from skillyard.notifications.schemas import NotificationSchema
-from skillyard.realtime import emit_after_commit
+from skillyard.realtime import get_user_room
+
+# Each takes one of the 100 connections in the Redis pool.
+CONCURRENT_PUSH_COUNT = 25
 
 # One array for each column, so that one prepared statement serves any number of rows.
 INSERT_NEW_NOTIFICATIONS = text("""
@@ -48,14 +54,27 @@ async def create_notifications(transaction: SyncedTransaction, *, notifications:
         return
     columns = {field.name: [getattr(item, field.name) for item in by_id.values()] for field in fields(NewNotification)}
     parameters = {**columns, "id": list(by_id), "created_at": transaction.now}
-    for row in await transaction.session.execute(INSERT_NEW_NOTIFICATIONS, parameters):
+    rows = await transaction.session.execute(INSERT_NEW_NOTIFICATIONS, parameters)
+    created = [NotificationSchema.model_validate(row._asdict()) for row in rows]
+    for notification in created:
         record_change(
             transaction,
             collection=Collection.NOTIFICATIONS,
-            scope_id=row.user_id,
-            entity_id=row.id,
+            scope_id=notification.scope_id,
+            entity_id=notification.id,
             history_position=transaction.version,
             announce=False,
         )
-        payload = NotificationSchema.model_validate(row._asdict())
-        emit_after_commit(transaction, event="notification:new", user_ids=[row.user_id], payload=payload)
+    transaction.after_commit.append(partial(_push_notifications, transaction.runtime, created))
+
+
+async def _push_notifications(runtime: Runtime, notifications: Sequence[NotificationSchema]) -> None:
+    """With Redis each push is a round trip. One at a time, they would wait behind every request of a busy process."""
+    for index in range(0, len(notifications), CONCURRENT_PUSH_COUNT):
+        pushes = [
+            runtime.socket_server.emit(
+                "notification:new", item.model_dump(mode="json"), to=get_user_room(item.scope_id)
+            )
+            for item in notifications[index : index + CONCURRENT_PUSH_COUNT]
+        ]
+        await asyncio.gather(*pushes)

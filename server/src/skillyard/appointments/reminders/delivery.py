@@ -20,7 +20,7 @@ from skillyard.models.notifications import NotificationKind
 from skillyard.notifications.creation import NewNotification, create_notifications
 
 BATCH_SIZE = 20  # Small enough to be pushed well within CLAIM_TIMEOUT.
-CLAIM_TIMEOUT = timedelta(seconds=2)
+CLAIM_TIMEOUT = timedelta(seconds=1)
 MAX_DELAY_AFTER_START = timedelta(minutes=5)
 
 IS_CLAIMABLE = (PendingReminder.due_at <= bindparam("now")) & or_(
@@ -63,16 +63,13 @@ def build_reminder_key(*, appointment_id: UUID, start: datetime, reminder_minute
 
 
 async def send_due_reminders(runtime: Runtime) -> None:
-    while await _has_claimable_reminder(runtime):
+    has_work = await _has_claimable_reminder(runtime)
+    claims: list[Claim] = []
+    while has_work:
         async with begin_synced_write(runtime) as transaction:
+            await _delete_pushed_reminders(transaction, claims)
             claims = await store_due_reminders(transaction)
-        if not claims:
-            return
-        async with begin_synced_write(runtime) as cleanup:
-            # A reminder that was re-armed meanwhile has no claim.
-            await cleanup.session.execute(
-                delete(PendingReminder).where(_match_claims(claims), PendingReminder.claimed_until.is_not(None))
-            )
+        has_work = bool(claims)
 
 
 async def store_due_reminders(transaction: SyncedTransaction) -> list[Claim]:
@@ -93,6 +90,13 @@ async def store_due_reminders(transaction: SyncedTransaction) -> list[Claim]:
 async def _has_claimable_reminder(runtime: Runtime) -> bool:
     async with begin_read(runtime) as transaction:
         return await transaction.session.scalar(SELECT_FIRST_DUE_TIME, {"now": transaction.now}) is not None
+
+
+async def _delete_pushed_reminders(transaction: Transaction, claims: Sequence[Claim]) -> None:
+    if claims:
+        # A reminder that was re-armed meanwhile has no claim.
+        is_claimed = PendingReminder.claimed_until.is_not(None)
+        await transaction.session.execute(delete(PendingReminder).where(_match_claims(claims), is_claimed))
 
 
 def _match_claims(claims: Sequence[Claim]) -> ColumnElement[bool]:
