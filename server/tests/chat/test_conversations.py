@@ -8,6 +8,7 @@ from skillyard.chat import conversations
 from skillyard.core.transaction import begin_read
 from skillyard.models.chat import Message
 from tests.support.chat import create_message, start_direct_chat, start_group_chat
+from tests.support.groups import create_group
 from tests.support.images import count_image_files, create_image
 
 
@@ -53,6 +54,18 @@ async def test_request_id_of_a_foreign_conversation_grants_no_access(outsider, e
     await outsider.client.post("/conversations", json=body)
 
     assert [item["title"] for item in await outsider.list_synced("conversations")] == ["Car pool"]
+
+
+async def test_request_id_that_derives_the_id_of_a_group_is_refused(participant, employee, outsider):
+    request_id = uuid4()
+    group_id = conversations.derive_conversation_id(actor_id=outsider.user.id, request_id=request_id)
+    await create_group(employee, id=str(group_id))
+    body = {"requestId": str(request_id), "title": "Car pool", "memberIds": [participant.id]}
+
+    response = await outsider.client.post("/conversations", json=body)
+
+    assert response.status_code == 409
+    assert await outsider.list_synced("groups") == []
 
 
 @pytest.mark.parametrize("title", ["", "   ", "x" * 61])

@@ -11,6 +11,7 @@ from skillyard.change_log.scopes import (
     delete_scope,
     list_scope_member_ids,
     remove_scope_members,
+    require_unused_scope_id,
 )
 from skillyard.change_log.transaction import SyncedTransaction
 from skillyard.chat.schemas import MAX_MEMBER_COUNT
@@ -30,14 +31,19 @@ async def open_direct_chat(transaction: SyncedTransaction, *, actor_id: UUID, us
     return existing or await _create_conversation(transaction, Conversation(pair_ids=pair_ids), member_ids=pair_ids)
 
 
+def derive_conversation_id(*, actor_id: UUID, request_id: UUID) -> UUID:
+    """The same `request_id` from two users names two conversations."""
+    return uuid5(actor_id, f"conversation:{request_id}")
+
+
 async def create_group_chat(
     transaction: SyncedTransaction, *, actor_id: UUID, request_id: UUID, title: str, member_ids: Iterable[UUID]
 ) -> Conversation:
-    # The id is also a scope id. Deriving it keeps a caller from naming a scope that belongs to others.
-    conversation_id = uuid5(actor_id, f"conversation:{request_id}")
+    conversation_id = derive_conversation_id(actor_id=actor_id, request_id=request_id)
     if existing := await transaction.session.get(Conversation, conversation_id):
         await require_scope_member(transaction, scope_id=conversation_id, user_id=actor_id)
         return existing
+    await require_unused_scope_id(transaction, scope_id=conversation_id)
     conversation = Conversation(id=conversation_id, title=title)
     return await _create_conversation(transaction, conversation, member_ids=[actor_id, *member_ids])
 
