@@ -86,14 +86,8 @@ async def remove_member(transaction: SyncedTransaction, *, conversation_id: UUID
         await delete_scope(transaction, scope_id=conversation_id)
 
 
-def record_conversation_change(transaction: SyncedTransaction, *, conversation_id: UUID, announce: bool = True) -> None:
-    record_change(
-        transaction,
-        collection=Collection.CONVERSATIONS,
-        scope_id=conversation_id,
-        entity_id=conversation_id,
-        announce=announce,
-    )
+def record_conversation_change(transaction: SyncedTransaction, *, conversation_id: UUID) -> None:
+    record_change(transaction, collection=Collection.CONVERSATIONS, scope_id=conversation_id, entity_id=conversation_id)
 
 
 async def _create_conversation(

@@ -5,8 +5,7 @@ from uuid import UUID
 from pydantic import Field, StringConstraints
 
 from skillyard.core.schemas import ErrorSchema, RequestSchema, Schema, SyncedSchema
-from skillyard.images.schemas import ImageSchema
-from skillyard.threads.schemas import NewThreadItemRequest
+from skillyard.threads.schemas import NewThreadItemRequest, ThreadItemSchema
 
 MAX_TITLE_LENGTH = 60
 MAX_MEMBER_COUNT = 200
@@ -25,15 +24,9 @@ class ConversationSchema(SyncedSchema):
     read_sequences: dict[UUID, int]
 
 
-class MessageSchema(SyncedSchema):
+class MessageSchema(ThreadItemSchema):
     conversation_id: UUID
     sender_id: UUID
-    text: str
-    image_ids: list[UUID]
-    images: list[ImageSchema]
-    sequence: int
-    deleted: bool
-    created_at: datetime
 
 
 class MessageDetailSchema(MessageSchema):

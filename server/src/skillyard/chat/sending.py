@@ -6,12 +6,10 @@ from sqlalchemy import any_, bindparam, func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from skillyard.auth.sessions import Viewer
-from skillyard.change_log.changes import record_change
 from skillyard.change_log.transaction import SyncedTransaction
 from skillyard.change_log.versions import take_versions
-from skillyard.chat.conversations import record_conversation_change
 from skillyard.chat.schemas import MessageSchema, NewMessageRequest
-from skillyard.chat.sync import load_messages, serialize_messages
+from skillyard.chat.sync import MESSAGE_KIND
 from skillyard.core.errors import AccessDeniedError, ConflictError
 from skillyard.core.transaction import Transaction
 from skillyard.images.attachments import attach_images
@@ -19,6 +17,7 @@ from skillyard.models.change_log import Collection
 from skillyard.models.chat import Conversation, ConversationMember, Message
 from skillyard.models.users import User
 from skillyard.realtime import emit_after_commit
+from skillyard.threads.items import get_resent_item, record_item_change, serialize_items
 
 SELECT_AUDIENCES = (
     select(Conversation.id, Conversation.title, func.array_agg(User.id))
@@ -59,7 +58,11 @@ async def send_messages(transaction: SyncedTransaction, *, submissions: Sequence
     messages = []
     for (request, sender), sequence in zip(submissions, sequences, strict=True):
         if sequence not in new_rows:
-            messages.append(await _get_resent_message(transaction, request=request, sender=sender))
+            messages.append(
+                await get_resent_item(
+                    transaction, MESSAGE_KIND, item_id=request.id, thread_id=request.conversation_id, author=sender
+                )
+            )
             continue
         await attach_images(
             transaction,
@@ -69,7 +72,7 @@ async def send_messages(transaction: SyncedTransaction, *, submissions: Sequence
             scope_id=request.conversation_id,
             actor_id=sender.user.id,
         )
-        [message] = await serialize_messages(transaction, rows=[new_rows[sequence]], viewer=sender)
+        [message] = await serialize_items(transaction, MESSAGE_KIND, rows=[new_rows[sequence]], viewer=sender)
         _deliver_message(transaction, message=message, audience=audiences[request.conversation_id])
         messages.append(message)
     return messages
@@ -95,21 +98,6 @@ def _deliver_message(transaction: SyncedTransaction, *, message: MessageSchema, 
 
     # Image URLs are signed for one session, so each phone fetches a message with images through its own sync.
     has_images = bool(message.image_ids)
-    record_change(
-        transaction,
-        collection=Collection.MESSAGES,
-        scope_id=message.conversation_id,
-        entity_id=message.id,
-        history_position=message.sequence,
-        announce=has_images,
-    )
-    record_conversation_change(transaction, conversation_id=message.conversation_id, announce=False)
+    record_item_change(transaction, MESSAGE_KIND, item=message, thread_id=message.conversation_id, announce=has_images)
     if not has_images:
         emit_after_commit(transaction, event="message:new", user_ids=audience.active_member_ids, payload=message)
-
-
-async def _get_resent_message(transaction: Transaction, *, request: NewMessageRequest, sender: Viewer) -> MessageSchema:
-    [message] = await load_messages(transaction, ids=[request.id], viewer=sender)
-    if (message.sender_id, message.conversation_id) != (sender.user.id, request.conversation_id):
-        raise ConflictError(f"id {request.id} belongs to another message")
-    return message

@@ -1,17 +1,26 @@
 from collections.abc import Sequence
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, func, select
+from sqlalchemy import func, select
 
 from skillyard.auth.sessions import Viewer
 from skillyard.chat.schemas import ConversationSchema, MessageSchema
 from skillyard.core.queries import match_any_id
 from skillyard.core.transaction import Transaction
-from skillyard.images.loading import load_images
+from skillyard.models.change_log import Collection
 from skillyard.models.chat import Conversation, ConversationMember, Message
 from skillyard.models.read_markers import ReadMarker
 from skillyard.threads.history import select_first_sequence
+from skillyard.threads.items import ItemKind, list_items
+
+MESSAGE_KIND = ItemKind(
+    model=Message,
+    schema=MessageSchema,
+    collection=Collection.MESSAGES,
+    thread_collection=Collection.CONVERSATIONS,
+    thread_id_column=Message.conversation_id,
+    author_id_column=Message.sender_id,
+)
 
 IS_IN_CONVERSATION = Message.conversation_id == Conversation.id
 
@@ -48,35 +57,4 @@ async def load_conversations(
 
 
 async def load_messages(transaction: Transaction, *, ids: Sequence[UUID], viewer: Viewer) -> list[MessageSchema]:
-    return await list_messages(transaction, condition=match_any_id(Message.id, ids), viewer=viewer)
-
-
-async def list_messages(
-    transaction: Transaction, *, condition: ColumnElement[bool], viewer: Viewer
-) -> list[MessageSchema]:
-    """Return the messages that match `condition`, oldest first. The caller checks that `viewer` may read them."""
-    statement = select(Message.__table__).where(condition).order_by(Message.sequence)
-    rows = (await transaction.session.execute(statement)).all()
-    return await serialize_messages(transaction, rows=rows, viewer=viewer)
-
-
-async def serialize_messages(
-    transaction: Transaction, *, rows: Sequence[Row[*tuple[Any, ...]]], viewer: Viewer
-) -> list[MessageSchema]:
-    image_ids = [image_id for row in rows for image_id in row.image_ids]
-    images = await load_images(transaction, image_ids=image_ids, session_id=viewer.session_id)
-    return [
-        MessageSchema(
-            id=row.id,
-            scope_id=row.conversation_id,
-            conversation_id=row.conversation_id,
-            sender_id=row.sender_id,
-            text=row.text,
-            image_ids=row.image_ids,
-            images=[images[image_id] for image_id in row.image_ids],
-            sequence=row.sequence,
-            deleted=row.deleted,
-            created_at=row.created_at,
-        )
-        for row in rows
-    ]
+    return await list_items(transaction, MESSAGE_KIND, condition=match_any_id(Message.id, ids), viewer=viewer)

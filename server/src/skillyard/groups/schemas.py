@@ -5,7 +5,7 @@ from uuid import UUID, uuid4
 from pydantic import Field, StringConstraints
 
 from skillyard.core.schemas import RequestSchema, SyncedSchema
-from skillyard.images.schemas import ImageSchema
+from skillyard.threads.schemas import ThreadItemSchema
 
 MAX_NAME_LENGTH = 60
 MAX_DESCRIPTION_LENGTH = 100
@@ -25,15 +25,9 @@ class GroupSchema(SyncedSchema):
     created_at: datetime
 
 
-class GroupPostSchema(SyncedSchema):
+class GroupPostSchema(ThreadItemSchema):
     group_id: UUID
     author_id: UUID
-    text: str
-    image_ids: list[UUID]
-    images: list[ImageSchema]
-    sequence: int
-    deleted: bool
-    created_at: datetime
 
 
 class NewGroupRequest(RequestSchema):

@@ -1,12 +1,22 @@
+from datetime import datetime
 from typing import Annotated, Self
 from uuid import UUID
 
 from pydantic import Field, StringConstraints, model_validator
 
-from skillyard.core.schemas import RequestSchema
-from skillyard.images.schemas import ImageIds
+from skillyard.core.schemas import RequestSchema, SyncedSchema
+from skillyard.images.schemas import ImageIds, ImageSchema
 
 MAX_TEXT_LENGTH = 4000
+
+
+class ThreadItemSchema(SyncedSchema):
+    text: str
+    image_ids: list[UUID]
+    images: list[ImageSchema]
+    sequence: int
+    deleted: bool
+    created_at: datetime
 
 
 class NewThreadItemRequest(RequestSchema):
