@@ -1,5 +1,6 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { ConfirmationSheet } from './ConfirmationSheet';
 
@@ -14,7 +15,10 @@ export function DiscardChangesPrompt({ hasChanges, onDiscard }: Props) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
   const [confirmedAction, setConfirmedAction] = useState<NavigationAction>();
-  usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
+  usePreventRemove(hasChanges, ({ data }) => {
+    Keyboard.dismiss();
+    setBlockedAction(data.action);
+  });
 
   return (
     <ConfirmationSheet

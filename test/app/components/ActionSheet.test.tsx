@@ -33,3 +33,12 @@ test('dismissing runs no action', async () => {
   await waitFor(() => expect(screen.queryByText('Delete')).toBeNull());
   expect(onDelete).not.toHaveBeenCalled();
 });
+
+test('the chosen action runs only when the modal is gone, so that it can present another', async () => {
+  const wasModalPresented: boolean[] = [];
+  await renderComponent(<MessageActions onDelete={() => wasModalPresented.push(!!screen.queryByText('Delete'))} />);
+
+  await fireEvent.press(screen.getByRole('button', { name: 'Delete' }));
+
+  await waitFor(() => expect(wasModalPresented).toEqual([false]));
+});

@@ -11,7 +11,7 @@ type Props = {
   visible: boolean;
   /** Called for a tap on the scrim, a drag down and Android back. */
   onClose: () => void;
-  /** Called once the sheet has slid out. Open a following sheet here: iOS presents one modal at a time. */
+  /** Called once the sheet's modal is gone. Open a following sheet here: iOS presents one modal at a time. */
   onHidden?: () => void;
   title?: string;
   /** Fills the screen and leaves scrolling and padding to `children`, for long lists. */
@@ -24,7 +24,7 @@ type Props = {
 
 export function BottomSheet(props: Props) {
   const { visible, onClose, onHidden } = props;
-  const { progress, isMounted } = useSheetTransition(visible, onHidden);
+  const { progress, phase, finishDismissal } = useSheetTransition(visible, onHidden);
 
   // While it slides out, the sheet keeps its last content, although its owner has usually cleared the data.
   const [lastVisibleProps, setLastVisibleProps] = useState(props);
@@ -33,16 +33,18 @@ export function BottomSheet(props: Props) {
   }
   const { title, fullHeight = false, footer, contentStyle, children } = lastVisibleProps;
 
-  if (!isMounted) {
+  if (phase === 'unmounted') {
     return null;
   }
   return (
     <Modal
+      visible={phase === 'presented'}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title ?? 'Options'}
       onRequestClose={() => onClose()}
+      onDismiss={finishDismissal}
     >
       <GestureHandlerRootView style={[styles.fill, !visible && styles.closing]}>
         <SurfaceContext value="card">
