@@ -15,7 +15,8 @@ function predictEffect(
 ): Appointment {
   switch (write.kind) {
     case 'updateAppointment':
-      return predictUpdate(occurrence, target, write.changes, context);
+      // The server will refuse to edit an appointment that another device has cancelled.
+      return target.status === 'cancelled' ? occurrence : predictUpdate(occurrence, target, write.changes, context);
     case 'cancelAppointment':
       return predictCancellation(occurrence, write.reason, context);
     case 'respondToAppointment': {

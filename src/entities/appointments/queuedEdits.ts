@@ -42,7 +42,7 @@ export function predictCreation(
     scopeId: id,
     organizerId: context.userId,
     groupName: null,
-    seriesId: null,
+    seriesId: fields.series ? id : null,
     status: 'scheduled',
     cancellationReason: null,
     version: 1,
@@ -78,13 +78,22 @@ export function predictCancellation(
   return recordRevision(appointment, { ...appointment, status: 'cancelled', cancellationReason: reason }, context);
 }
 
-/** Gives `occurrence` the new wall-clock times of `target`, moved by as many days as `target` moves. */
+/**
+ * Gives `occurrence` the new wall-clock times of `target`, moved by as many days as `target` moves. When only the end
+ * changes, an occurrence with a start time of its own keeps it.
+ */
 function moveOccurrence(
   occurrence: Appointment,
   target: Appointment,
   { start = target.start, end = target.end }: AppointmentChanges,
 ) {
-  if (Date.parse(start) === Date.parse(target.start) && Date.parse(end) === Date.parse(target.end)) return undefined;
+  const isStartKept = Date.parse(start) === Date.parse(target.start);
+  if (isStartKept && Date.parse(end) === Date.parse(target.end)) return undefined;
+
+  if (isStartKept && getMinuteOfDay(occurrence.start) !== getMinuteOfDay(start)) {
+    const durationMs = Date.parse(end) - Date.parse(start);
+    return { end: new Date(Date.parse(occurrence.start) + durationMs).toISOString() };
+  }
 
   const dayOffset = countDaysBetween(target.start, occurrence.start);
   const shiftInstant = (instant: string) =>

@@ -145,3 +145,26 @@ test('a later response to one occurrence overrides an earlier one to the series'
 
   expect(occurrences.map((occurrence) => getResponse(occurrence, userId))).toEqual(['pending', 'accepted', 'declined']);
 });
+
+test('a queued series has the id that the server will give it', () => {
+  const series = { intervalWeeks: 1, weekdays: [2], until: '2027-03-30' };
+
+  expect(applyWrites([], buildCreation(buildAppointmentFields({ series })))).toMatchObject([{ seriesId: 'single' }]);
+});
+
+test('a queued update does not revive an appointment that another device cancelled', () => {
+  expect(applyWrites([{ ...appointment, status: 'cancelled' }], buildUpdate({ location: 'Lab 3' }))).toMatchObject([
+    { status: 'cancelled' },
+  ]);
+});
+
+test('a new end for following occurrences keeps a start that was moved for one week', () => {
+  const series = buildSeries(tuesdays).map((occurrence, index) =>
+    index === 2 ? { ...occurrence, start: '2027-03-30T14:00', end: '2027-03-30T15:30' } : occurrence,
+  );
+
+  expect(applyWrites(series, buildUpdate({ end: '2027-03-23T12:00' }, fromSecond))[2]).toMatchObject({
+    start: '2027-03-30T14:00',
+    end: new Date('2027-03-30T16:00').toISOString(),
+  });
+});
