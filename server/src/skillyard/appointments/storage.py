@@ -8,7 +8,12 @@ from sqlalchemy.dialects.postgresql import insert
 
 from skillyard.appointments.changes import AppointmentChange
 from skillyard.appointments.notices import notify_attendees
-from skillyard.appointments.reminders.scheduling import schedule_reminders, unschedule_outdated_reminders
+from skillyard.appointments.reminders.scheduling import (
+    OffsetChange,
+    schedule_overdue_reminders,
+    schedule_reminders,
+    unschedule_outdated_reminders,
+)
 from skillyard.appointments.schemas import AppointmentChangedEvent, AppointmentSchema, InvitationSchema
 from skillyard.appointments.sync import record_appointment_changes
 from skillyard.change_log.changes import record_deletion
@@ -55,14 +60,9 @@ async def save_changes(
     await _save_history(transaction, changes)
     await _add_attendees(transaction, changes)
     await _remove_attendees(transaction, changes)
-
-    if edited_ids := [change.after.id for change in changes if change.before]:
-        await unschedule_outdated_reminders(transaction, appointment_ids=edited_ids)
-    appointment_ids = [change.after.id for change in changes]
-    await schedule_reminders(transaction, appointment_ids=appointment_ids)
-
+    await _update_reminders(transaction, changes)
     await notify_attendees(transaction, changes=changes, actor_id=actor_id)
-    record_appointment_changes(transaction, appointment_ids=appointment_ids, announce=False)
+    record_appointment_changes(transaction, appointment_ids=[change.after.id for change in changes], announce=False)
     _announce_changes(transaction, changes)
 
 
@@ -123,6 +123,18 @@ async def _remove_attendees(transaction: SyncedTransaction, changes: Sequence[Ap
         record_deletion(
             transaction, collection=Collection.REMINDER_PREFERENCES, scope_id=user_id, entity_id=appointment_id
         )
+
+
+async def _update_reminders(transaction: SyncedTransaction, changes: Sequence[AppointmentChange]) -> None:
+    if edited_ids := [change.after.id for change in changes if change.before]:
+        await unschedule_outdated_reminders(transaction, appointment_ids=edited_ids)
+    await schedule_reminders(transaction, appointment_ids=[change.after.id for change in changes])
+    offset_changes = [
+        OffsetChange(change.after, change.before.reminder_minutes, change.after.reminder_minutes)
+        for change in changes
+        if change.before
+    ]
+    await schedule_overdue_reminders(transaction, offset_changes=offset_changes)
 
 
 def _announce_changes(transaction: SyncedTransaction, changes: Sequence[AppointmentChange]) -> None:

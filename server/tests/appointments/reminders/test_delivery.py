@@ -1,6 +1,5 @@
 import asyncio
 from dataclasses import replace
-from datetime import datetime
 
 import pytest
 
@@ -13,44 +12,13 @@ from skillyard.appointments.reminders.delivery import (
 from skillyard.change_log.transaction import begin_synced_write
 from skillyard.core.database import Database
 from tests.support.appointments import (
-    BERLIN,
     build_period,
     cancel_appointment,
     create_appointment,
     list_notices,
     send_response,
-    set_own_reminder,
     update_appointment,
 )
-
-
-@pytest.fixture
-async def appointment(employee, participant):
-    """Starts on 12 January at 10:00, with a reminder at 09:45."""
-    return await create_appointment(employee, inviteeIds=[participant.id], reminderMinutes=15)
-
-
-@pytest.fixture
-def set_time(clock):
-    def set_clock(time):
-        clock.now = datetime.fromisoformat(f"2027-01-12 {time}").replace(tzinfo=BERLIN)
-
-    return set_clock
-
-
-@pytest.fixture
-def count_reminders(runtime, set_time):
-    """Run the job at each of `times` and return how many reminders `user` has after each run."""
-
-    async def count(user, *times):
-        counts = []
-        for time in times:
-            set_time(time)
-            await send_due_reminders(runtime)
-            counts.append(len(await list_notices(user, "reminder")))
-        return counts
-
-    return count
 
 
 async def test_an_invitee_is_reminded_once_at_the_offset(participant, appointment, count_reminders):
@@ -109,38 +77,22 @@ async def test_a_move_after_the_reminder_arms_another(employee, participant, app
     assert await count_reminders(participant, "10:44", "10:45") == [1, 2]
 
 
-async def test_a_new_default_offset_replaces_the_old(employee, participant, appointment, count_reminders):
-    await update_appointment(employee, appointment, reminderMinutes=5)
+async def test_a_move_and_a_move_back_leave_one_reminder(employee, participant, appointment, count_reminders):
+    await update_appointment(employee, appointment, **build_period("2027-01-12 11:00"))
 
-    assert await count_reminders(participant, "09:45", "09:55") == [0, 1]
+    await update_appointment(employee, appointment, **build_period("2027-01-12 10:00"))
 
-
-async def test_an_own_offset_replaces_the_default(participant, appointment, count_reminders):
-    await set_own_reminder(participant, appointment, 60)
-
-    assert await count_reminders(participant, "08:59", "09:00", "09:45") == [0, 1, 1]
+    assert await count_reminders(participant, "09:44", "09:45", "10:45") == [0, 1, 1]
 
 
-async def test_an_own_offset_does_not_affect_others(employee, participant, appointment, count_reminders):
-    await set_own_reminder(participant, appointment, 60)
+async def test_an_invitee_added_before_the_due_time_is_reminded(
+    employee, editor, appointment, set_time, count_reminders
+):
+    set_time("09:44")
 
-    assert await count_reminders(employee, "09:00", "09:45") == [0, 1]
+    await update_appointment(employee, appointment, inviteeIds=[editor.id])
 
-
-async def test_an_own_offset_follows_a_move(employee, participant, appointment, count_reminders):
-    await set_own_reminder(participant, appointment, 60)
-
-    await update_appointment(employee, appointment, **build_period("2027-01-12 14:00"))
-
-    assert await count_reminders(participant, "09:00", "13:00") == [0, 1]
-
-
-async def test_clearing_an_own_offset_restores_the_default(participant, appointment, count_reminders):
-    await set_own_reminder(participant, appointment, 60)
-
-    await set_own_reminder(participant, appointment, None)
-
-    assert await count_reminders(participant, "09:00", "09:45") == [0, 1]
+    assert await count_reminders(editor, "09:45") == [1]
 
 
 async def test_an_appointment_created_inside_its_window_has_no_reminder(employee, set_time, count_reminders):
