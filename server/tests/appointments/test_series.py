@@ -118,3 +118,12 @@ async def test_an_own_reminder_offset_covers_only_occurrences_that_invite_the_us
 
     preferences = await participant.list_synced("reminderPreferences")
     assert {preference["id"] for preference in preferences} == {occurrences[0]["id"], occurrences[1]["id"]}
+
+
+async def test_a_new_end_for_the_following_keeps_a_start_that_was_moved_for_one_week(employee, occurrences):
+    await update_appointment(employee, occurrences[2], **build_period("2027-01-26 14:00"))
+
+    await update_appointment(employee, occurrences[0], end="2027-01-12T12:00+01:00", scope="following")
+
+    last = (await list_appointments(employee))[2]
+    assert (last["start"], last["end"]) == ("2027-01-26T13:00:00Z", "2027-01-26T15:00:00Z")

@@ -95,7 +95,14 @@ def _compute_edit(anchor: AppointmentSchema, request: UpdateAppointmentRequest) 
 def _move_occurrence(
     occurrence: AppointmentSchema, anchor: AppointmentSchema, period: Period, scope: SeriesScope, time_zone: ZoneInfo
 ) -> AppointmentSchema:
-    """Give `occurrence` the wall-clock times of `period`, and move it by as many days as `anchor` moves."""
+    """Give `occurrence` the wall-clock times of `period`, and move it by as many days as `anchor` moves.
+
+    When only the end changes, an occurrence with a start time of its own keeps it: the notice shows no new start.
+    """
+    has_own_start_time = occurrence.start.astimezone(time_zone).time() != anchor.start.astimezone(time_zone).time()
+    if period.start == anchor.start and has_own_start_time:
+        return occurrence.model_copy(update={"end": occurrence.start + (period.end - period.start)})
+
     offset = period.start.astimezone(time_zone).date() - anchor.start.astimezone(time_zone).date()
     day = occurrence.start.astimezone(time_zone).date() + offset
     values = copy_period_to_day(period, day=day, time_zone=time_zone)._asdict()
