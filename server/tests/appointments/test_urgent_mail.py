@@ -1,5 +1,5 @@
 import asyncio
-from datetime import timedelta
+from datetime import datetime, timedelta
 
 import pytest
 
@@ -8,6 +8,7 @@ from tests.support.appointments import (
     build_period,
     cancel_appointment,
     create_appointment,
+    create_series,
     list_notices,
     update_appointment,
 )
@@ -59,6 +60,31 @@ async def test_a_move_out_of_the_next_48_hours_is_mailed(employee, participant, 
 
     [mail] = await list_mails_after(minutes=10)
     assert mail.subject == "Changed: CAD practice"
+
+
+async def test_a_mailed_move_names_the_time_that_no_longer_applies(
+    employee, participant, appointment, list_mails_after
+):
+    await acknowledge_invitation(participant)
+
+    await update_appointment(employee, appointment, **NEXT_WEEK)
+
+    [mail] = await list_mails_after(minutes=10)
+    assert "Tue 12 Jan, 10:00 → Tue 19 Jan, 10:00" in mail.body
+
+
+async def test_a_series_change_is_mailed_although_its_first_occurrence_has_ended(
+    clock, employee, participant, list_mails_after
+):
+    daily = {"intervalWeeks": 1, "weekdays": [2, 3], "until": "2027-01-13"}
+    first, _ = await create_series(employee, inviteeIds=[participant.id], series=daily)
+    await acknowledge_invitation(participant)
+    clock.now = datetime.fromisoformat(first["end"]) - timedelta(minutes=5)
+
+    await update_appointment(employee, first, location="B 114", scope="following")
+
+    [mail] = await list_mails_after(minutes=10)
+    assert "Room A 201 → B 114 · this and 1 following" in mail.body
 
 
 async def test_several_notices_make_one_mail_with_the_latest_state(clock, employee, appointment, list_mails_after):

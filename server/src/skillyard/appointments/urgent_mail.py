@@ -70,12 +70,13 @@ async def queue_urgent_mail(runtime: Runtime) -> None:
 def _queue_notice_mail(
     transaction: Transaction, *, appointment: AppointmentSchema, notices: list[ClaimedNotice]
 ) -> None:
-    if appointment.end <= transaction.now:
+    # A notice about a series can also concern the occurrences after the one it names.
+    if appointment.end <= transaction.now and appointment.series is None:
         return
     latest = notices[-1]
     if latest.user_id in appointment.invitee_ids:
         subject = f"{TITLE_PREFIXES[_get_current_kind(appointment, notices)]}: {appointment.title}"
-        details = _format_details(appointment, transaction.runtime.settings.time_zone)
+        details = _format_details(appointment, notices, transaction.runtime.settings.time_zone)
     elif removals := [notice for notice in notices if notice.kind == NotificationKind.REMOVED]:
         subject, details = removals[-1].title, removals[-1].body
     else:
@@ -91,11 +92,13 @@ def _get_current_kind(appointment: AppointmentSchema, notices: list[ClaimedNotic
     return NotificationKind.INVITATION if is_new_to_user else NotificationKind.CHANGED
 
 
-def _format_details(appointment: AppointmentSchema, time_zone: ZoneInfo) -> str:
+def _format_details(appointment: AppointmentSchema, notices: list[ClaimedNotice], time_zone: ZoneInfo) -> str:
+    """The latest state, then the missed changes, without which the reader cannot tell which date no longer applies."""
     lines = {
         "When": format_period(appointment, time_zone),
         "Where": format_place(location=appointment.location, online=appointment.online),
         "Reason": appointment.cancellation_reason,
         "Repeats": "Open Skillyard to check the other dates." if appointment.series else None,
     }
-    return "\n".join(f"{label}: {value}" for label, value in lines.items() if value)
+    change_lines = [f"Change: {notice.body}" for notice in notices if notice.kind == NotificationKind.CHANGED]
+    return "\n".join([*(f"{label}: {value}" for label, value in lines.items() if value), *change_lines])

@@ -102,6 +102,7 @@ async def test_a_cancelled_event_has_no_alarm(employee, appointment, list_events
     [
         ("A\r\nSTATUS:CANCELLED", r"A\nSTATUS:CANCELLED"),
         (r"C:\Notes; a, b", r"C:\\Notes\; a\, b"),
+        ("A\rSTATUS:CANCELLED", r"A\nSTATUS:CANCELLED"),
         ("Bell\x07", "Bell"),
     ],
 )
