@@ -71,6 +71,8 @@ def test_windows_file_keeps_letters_that_its_code_pages_share(name, encoding):
         ("Łukasz Żółć", "cp1250", "ambiguousLetters"),
         ("Jan Kamiński", "cp1250", "ambiguousLetters"),
         ("Jędrzej Nowak", "cp1250", "ambiguousLetters"),
+        ("Hélène Roux", "cp1252", "ambiguousLetters"),  # The bytes of Czech "Hélčne".
+        ("Søren Holm", "cp1252", "ambiguousLetters"),  # The bytes of Czech "Sřren".
         ("Ayşe Doğan", "cp1252", "lostLetters"),
         ("Paweł Nowak", "cp1252", "lostLetters"),
     ],

@@ -1,7 +1,7 @@
 from skillyard.groups.schemas import MAX_MEMBER_COUNT
 from tests.support.administration import import_roster, update_user
 from tests.support.appointments import create_appointment
-from tests.support.groups import create_group, get_group
+from tests.support.groups import create_group, create_group_post, get_group
 
 HEADER = "name,email,role,group\n"
 ROSTER = f"{HEADER}Nora Weber,nora@example.org,,Electronics 27\nSamir Haddou,samir@example.org,editor,\n"
@@ -121,16 +121,41 @@ async def test_administrator_cannot_import_themselves_into_a_group(admin, employ
     assert (await get_group(employee, group_id))["memberIds"] == [employee.id]
 
 
+async def test_administrator_cannot_import_another_account_into_a_group_with_posts(admin, employee):
+    group_id = await create_group(employee, name="Counselling")
+    await create_group_post(employee, group_id)
+
+    response = await import_roster(admin, f"{HEADER}Ruth,ruth.private@example.org,,Counselling")
+
+    assert list_results(response) == ["closedGroup"]
+    assert (await get_group(employee, group_id))["memberIds"] == [employee.id]
+
+
+async def test_administrator_who_is_a_member_imports_into_a_group_with_posts(admin, employee):
+    await create_group_post(employee, await create_group(employee, admin, name="Electronics 27"))
+
+    assert list_results(await import_roster(admin, ROSTER)) == ["created", "created"]
+
+
+async def test_second_import_accepts_the_members_of_a_group_with_posts(admin, employee, participant):
+    await create_group_post(employee, await create_group(employee, participant, name="Counselling"))
+
+    response = await import_roster(admin, f"{HEADER}Amira,{participant.email},,Counselling")
+
+    assert list_results(response) == ["unchanged"]
+
+
 async def test_rows_beyond_a_groups_limit_are_skipped(admin):
     rows = "".join(f"Trainee {index},trainee{index}@example.org,,Intake\n" for index in range(MAX_MEMBER_COUNT))
 
     assert list_results(await import_roster(admin, HEADER + rows))[-2:] == ["created", "fullGroup"]
 
 
-async def test_statement_count_does_not_grow_with_the_rows(admin, record_statements):
+async def test_statement_count_does_not_grow_with_the_rows_or_groups(admin, record_statements):
     statement_counts = []
     for row_count in (2, 200):
-        rows = "".join(f"Trainee,{row_count}.{index}@example.org,,Class {row_count}\n" for index in range(row_count))
+        keys = [f"{row_count}.{index}" for index in range(row_count)]
+        rows = "".join(f"Trainee,{key}@example.org,,Class {key}\n" for key in keys)
         with record_statements() as statements:
             await import_roster(admin, HEADER + rows)
         statement_counts.append(len(statements))

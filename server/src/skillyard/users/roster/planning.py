@@ -3,11 +3,11 @@
 from collections import defaultdict
 from dataclasses import dataclass, field
 
-from sqlalchemy import select
+from sqlalchemy import exists, select
 
 from skillyard.core.transaction import Transaction
 from skillyard.groups.schemas import MAX_MEMBER_COUNT
-from skillyard.models.groups import Group, GroupMember
+from skillyard.models.groups import Group, GroupMember, GroupPost
 from skillyard.models.users import User
 from skillyard.users.creation import NewUser
 from skillyard.users.roster.schemas import RosterReportSchema, RosterRowSchema, RowOutcome, RowProblem
@@ -19,6 +19,7 @@ class GroupPlan:
     name: str
     existing_group: Group | None = None
     is_ambiguous: bool = False  # Several groups have this name.
+    has_posts: bool = False
     member_emails: set[str] = field(default_factory=set)
     added_emails: list[str] = field(default_factory=list)
 
@@ -67,6 +68,9 @@ async def _load_groups(transaction: Transaction, *, group_keys: set[str]) -> dic
     members = select(GroupMember.group_id, User.email).join(User).where(GroupMember.group_id.in_(plans))
     for group_id, email in await transaction.session.execute(members):
         plans[group_id].member_emails.add(email)
+    has_posts = exists().where(GroupPost.group_id == Group.id)
+    for group_id in await transaction.session.scalars(select(Group.id).where(Group.id.in_(plans), has_posts)):
+        plans[group_id].has_posts = True
     return {get_group_key(plan.name): plan for plan in plans.values()}
 
 
@@ -86,7 +90,9 @@ def _find_group_problem(plan: RosterPlan, group: GroupPlan, *, email: str) -> Ro
         return RowProblem.AMBIGUOUS_GROUP
     if email in group.member_emails:
         return None
-    # Only members read a group, and administrators are no exception.
+    # Only members read a group. An administrator could otherwise import a second account of their own into it.
+    if group.has_posts and plan.administrator.email not in group.member_emails:
+        return RowProblem.CLOSED_GROUP
     if group.existing_group and email == plan.administrator.email:
         return RowProblem.OWN_MEMBERSHIP
     reserved_owner_count = 0 if group.existing_group else 1

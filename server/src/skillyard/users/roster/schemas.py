@@ -16,6 +16,7 @@ class RowProblem(StrEnum):
     INVALID_GROUP = "invalidGroup"
     AMBIGUOUS_GROUP = "ambiguousGroup"
     FULL_GROUP = "fullGroup"
+    CLOSED_GROUP = "closedGroup"
     OWN_MEMBERSHIP = "ownMembership"
     AMBIGUOUS_LETTERS = "ambiguousLetters"
     LOST_LETTERS = "lostLetters"
