@@ -120,3 +120,11 @@ async def test_two_administrators_cannot_demote_each_other_at_once(admin, create
     )
 
     assert sorted(response.status_code for response in responses) == [200, 403]
+
+
+async def test_previous_address_is_told_of_a_new_one(admin, participant, deliver_mail):
+    await update_user(admin, participant.id, email="amira.new@example.org")
+
+    [mail] = await deliver_mail()
+    assert mail.recipient == participant.email
+    assert "amira.new@example.org" in mail.body

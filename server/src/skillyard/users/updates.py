@@ -5,11 +5,20 @@ from skillyard.change_log.scopes import add_scope_members, remove_scope_members
 from skillyard.change_log.transaction import SyncedTransaction
 from skillyard.core.errors import NotFoundError
 from skillyard.core.transaction import Transaction
+from skillyard.mail.queue import queue_mail
 from skillyard.models.users import Role, User
 from skillyard.users.administrators import require_other_administrator
 from skillyard.users.creation import list_memberships, record_user_change, require_unused_emails
 from skillyard.users.invitations import discard_queued_mail, revoke_password_code, send_invitations
 from skillyard.users.schemas import UpdateUserRequest
+
+EMAIL_CHANGE_SUBJECT = "Your Skillyard address has changed"
+EMAIL_CHANGE_BODY = """Hello,
+
+An administrator has changed the e-mail address of your Skillyard account. From now on you sign in with {email}.
+
+If you did not expect this, contact your training centre.
+"""
 
 
 async def lock_user(transaction: Transaction, *, user_id: UUID) -> User:
@@ -47,6 +56,10 @@ async def _change_email(transaction: Transaction, *, user: User, email: str) -> 
     # The previous address may be a stranger's.
     await revoke_password_code(transaction, user=user)
     await discard_queued_mail(transaction, user=user)
+    if user.has_password:
+        # Whoever reads the new address can reset the password, so the account's owner must learn of the change.
+        body = EMAIL_CHANGE_BODY.format(email=email)
+        queue_mail(transaction, user_id=user.id, recipient=user.email, subject=EMAIL_CHANGE_SUBJECT, body=body)
     user.email = email
 
 
