@@ -3,7 +3,7 @@ import { WebView } from 'react-native-webview';
 
 import type { RoomViewProps } from '../clients/meetingClients';
 import { isRoomEvent } from '../entities/meetings/roomEvents';
-import { classifyNavigation } from '../entities/meetings/roomNavigation';
+import { BLANK_URL, classifyNavigation } from '../entities/meetings/roomNavigation';
 
 const FORWARD_EVENTS_SCRIPT = `
   window.onmessage = function (event) {
@@ -11,6 +11,9 @@ const FORWARD_EVENTS_SCRIPT = `
   };
   true;
 `;
+
+/** On iOS the library opens a `uri` without a host as a file, which throws, and it ignores an empty `html`. */
+const BLANK_SOURCE = { html: '<!doctype html>' };
 
 /** BigBlueButton refuses an iOS browser that does not name itself Safari. */
 const USER_AGENT_SUFFIX = Platform.OS === 'ios' ? `Version/${Platform.Version} Mobile/15E148 Safari/604.1` : undefined;
@@ -25,7 +28,7 @@ export function RoomWebView({ url, backgroundColor, onLoad, onError, onEvent }: 
 
   return (
     <WebView
-      source={{ uri: url }}
+      source={url === BLANK_URL ? BLANK_SOURCE : { uri: url }}
       style={{ backgroundColor }}
       // The library's own filter matches by prefix and hands every other address to another app.
       originWhitelist={['*']}
