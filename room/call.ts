@@ -25,6 +25,7 @@ export function startCall(store: RoomStore, { roomId, token, withCamera }: Optio
   });
   const localMedia = new LocalMedia(store);
   const mediaReady = localMedia.start({ withCamera });
+  initializeWebRtc();
   const mesh = connectMesh(store, (signal) => sendRequest(socket, 'signal', signal).catch(ignoreFailure));
 
   function muteWithNotice(text: string): void {
@@ -86,6 +87,11 @@ export function startCall(store: RoomStore, { roomId, token, withCamera }: Optio
     endMeeting: () => reportFailure(sendRequest(socket, 'end', null)),
     leave: () => exitRoom(store, 'left'),
   };
+}
+
+/** A page's first connection starts the browser's WebRTC engine, which need not wait for the camera and the join. */
+function initializeWebRtc(): void {
+  new RTCPeerConnection().close();
 }
 
 /** A browser releases the lock whenever the page is hidden. Not every WebView has the API. */
