@@ -2,7 +2,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import uuid4
 
-from sqlalchemy import select
+from sqlalchemy import insert, select
 
 from skillyard.change_log.changes import record_change
 from skillyard.change_log.scopes import (
@@ -30,10 +30,11 @@ class NewUser:
 
 
 async def create_users(transaction: SyncedTransaction, *, new_users: Sequence[NewUser]) -> list[User]:
+    if not new_users:
+        return []
     await require_unused_emails(transaction, emails=[new_user.email for new_user in new_users])
-    users = [User(id=uuid4(), created_at=transaction.now, **vars(new_user)) for new_user in new_users]
-    transaction.session.add_all(users)
-    await transaction.session.flush()
+    rows = [{"id": uuid4(), "created_at": transaction.now, **vars(new_user)} for new_user in new_users]
+    users = list(await transaction.session.scalars(insert(User).returning(User, sort_by_parameter_order=True), rows))
     await add_scope_members(transaction, memberships=[item for user in users for item in list_memberships(user)])
     for user in users:
         record_user_change(transaction, user=user)
