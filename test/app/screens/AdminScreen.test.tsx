@@ -1,10 +1,11 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { http, HttpResponse } from 'msw';
 
-import { pressButton, recordRequests, renderAdmin } from '../../support/administration';
+import { recordRequests, renderAdmin } from '../../support/administration';
 import { buildDeletionRequest, buildManagedUser } from '../../support/factories/administration';
 import { buildAccount, buildPerson } from '../../support/factories/people';
 import { apiUrl, mockApi, respondWithError } from '../../support/mockApi';
+import { pressButton } from '../../support/pressButton';
 import { renderApp } from '../../support/renderApp';
 
 const daniel = buildManagedUser();
@@ -13,6 +14,15 @@ test('another role sees "No access"', async () => {
   await renderApp({ account: buildAccount({ role: 'editor' }), link: 'admin' });
 
   expect(await screen.findByText('No access')).toBeOnTheScreen();
+});
+
+test("a notification's link switches an open screen to the deletion requests", async () => {
+  const app = await renderAdmin([daniel]);
+  await screen.findByText('1 user');
+
+  await act(() => app.openLink('skillyard://admin?section=deletionRequests'));
+
+  expect(await screen.findByText('No deletion requests')).toBeOnTheScreen();
 });
 
 describe('users', () => {

@@ -2,10 +2,11 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { HttpResponse } from 'msw';
 
 import { ApiError } from '../../../src/entities/apiError';
-import { pressButton, recordRequests } from '../../support/administration';
+import { recordRequests } from '../../support/administration';
 import { buildDeletionRequest } from '../../support/factories/administration';
 import { buildAccount, buildPerson } from '../../support/factories/people';
 import { respondWithError } from '../../support/mockApi';
+import { pressButton } from '../../support/pressButton';
 import { renderApp } from '../../support/renderApp';
 
 const account = buildAccount();

@@ -2,9 +2,10 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { http, HttpResponse } from 'msw';
 
 import type { RosterRow } from '../../../src/entities/account/roster';
-import { pressButton, renderAdmin } from '../../support/administration';
+import { renderAdmin } from '../../support/administration';
 import { buildRosterRow } from '../../support/factories/administration';
 import { apiUrl, mockApi, respondWithError } from '../../support/mockApi';
+import { pressButton } from '../../support/pressButton';
 
 /** Returns the list to which the `dryRun` parameter of each upload is added. */
 function mockImport(rows: RosterRow[]): (string | null)[] {

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { listOpenRequests } from '../../../entities/account/deletionRequests';
@@ -15,10 +15,9 @@ type Section = 'users' | 'deletionRequests';
 /** Below this width, at the default text size, "Deletion requests" and its count need two lines. */
 const MIN_WIDTH_FOR_LONG_LABEL = 360;
 
-type Props = { initialSection: Section };
+type Props = { section: Section; onSelectSection: (section: Section) => void };
 
-export function AdminSections({ initialSection }: Props) {
-  const [section, setSection] = useState(initialSection);
+export function AdminSections({ section, onSelectSection }: Props) {
   const requests = listOpenRequests(useCollection('deletionRequests'));
   const people = useCollection('people');
   const isOnline = useIsOnline();
@@ -43,7 +42,7 @@ export function AdminSections({ initialSection }: Props) {
           },
         ]}
         value={section}
-        onChange={setSection}
+        onChange={onSelectSection}
         style={styles.control}
       />
       {section === 'users' ? (

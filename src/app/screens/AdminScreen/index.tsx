@@ -14,7 +14,10 @@ export function AdminScreen({ navigation, route }: ScreenProps<'Admin'>) {
       <BackHeader title="Admin" onBack={navigation.goBack} actions={isAdministrator && <AddUserButton />} />
       <ConnectedOfflineBanner />
       {isAdministrator ? (
-        <AdminSections initialSection={route.params?.section === 'deletionRequests' ? 'deletionRequests' : 'users'} />
+        <AdminSections
+          section={route.params?.section === 'deletionRequests' ? 'deletionRequests' : 'users'}
+          onSelectSection={(section) => navigation.setParams({ section })}
+        />
       ) : (
         <UnavailableState reason="noAccess" message="Only administrators can open this." onBack={navigation.goBack} />
       )}
