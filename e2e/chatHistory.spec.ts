@@ -1,7 +1,7 @@
 import type { Route } from '@playwright/test';
 
 import { getData } from './support/api';
-import { buildNumberedTexts, getBubble, sendMessages, startDirectChat, writeMessage } from './support/chat';
+import { buildNumberedTexts, getBubble, getComposer, sendMessages, startDirectChat, writeMessage } from './support/chat';
 import { expect, test } from './support/fixtures';
 import type { Phone } from './support/Phone';
 import { apiUrl } from './support/settings';
@@ -108,4 +108,25 @@ test('sending from the history scrolls to the sent message', async ({ openPhone 
   await writeMessage(phone, 'Thanks');
 
   await expect(getBubble(phone, 'Thanks')).toBeInViewport();
+});
+
+test('the latest message stays in view when the composer grows', async ({ openPhone }) => {
+  const { amira, link } = await createLongChat();
+  const phone = await openPhone(amira, { link });
+  await expect(getBubble(phone, 'Note 120')).toBeInViewport();
+
+  await getComposer(phone).fill('A line\n'.repeat(600));
+
+  await expect(phone.page.getByText(/^Too long to send/)).toBeVisible();
+  await expect(getBubble(phone, 'Note 120')).toBeInViewport();
+});
+
+test('the latest message stays in view when the screen shrinks, as it does for the keyboard', async ({ openPhone }) => {
+  const { amira, link } = await createLongChat();
+  const phone = await openPhone(amira, { link });
+  await expect(getBubble(phone, 'Note 120')).toBeInViewport();
+
+  await phone.page.setViewportSize({ width: 390, height: 500 });
+
+  await expect(getBubble(phone, 'Note 120')).toBeInViewport();
 });
