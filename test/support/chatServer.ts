@@ -26,7 +26,10 @@ export function startChatServer({ server, account }: TestPhone): ChatServer {
   const { messages, markers, faults } = chatServer;
 
   function storeMessage(request: NewMessage): Message {
-    const message = messages.find(({ id }) => id === request.id) ?? {
+    const storedMessage = messages.find(({ id }) => id === request.id);
+    if (storedMessage) return storedMessage;
+
+    const message = {
       ...request,
       scopeId: request.conversationId,
       senderId: account.id,
@@ -35,7 +38,7 @@ export function startChatServer({ server, account }: TestPhone): ChatServer {
       deleted: false,
       createdAt: new Date().toISOString(),
     };
-    if (!messages.includes(message)) messages.push(message);
+    messages.push(message);
     server.record({ upserts: { messages: [message] } });
     return message;
   }

@@ -67,6 +67,12 @@ export function listStoredEntries(items: ReadonlyMap<string, ThreadItem>, thread
   return index.get(threadId) ?? [];
 }
 
+/** Whether `item` is older than every cached item of its thread that is not deleted. */
+export function precedesCachedItems(items: ReadonlyMap<string, ThreadItem>, item: ThreadItem): boolean {
+  const oldestEntry = listStoredEntries(items, item.scopeId).find(({ deleted }) => !deleted);
+  return oldestEntry !== undefined && item.sequence < oldestEntry.sequence;
+}
+
 /** Counts code points, as the server does. */
 export function countCharacters(text: string): number {
   return Array.from(text).length;

@@ -4,7 +4,7 @@ import { ApiError } from '../../entities/apiError';
 import type { ChatWrite } from '../../entities/chat/writes';
 import { uploadAttachments } from '../images/uploadAttachments';
 import type { WriteSenders } from '../queue/writeSender';
-import { ignoreNotFound } from '../threads/items';
+import { buildItemUpserts, ignoreNotFound } from '../threads/items';
 import { sendReadMarker } from '../threads/readMarkers';
 
 export const chatWriteSenders: WriteSenders<ChatWrite> = {
@@ -14,7 +14,7 @@ export const chatWriteSenders: WriteSenders<ChatWrite> = {
       socket.emitWithAck('message:send', { id, conversationId: threadId, text, imageIds }),
     );
     if (error) throw new ApiError(error);
-    return { messages: [message] };
+    return buildItemUpserts(session, 'messages', message);
   },
   deleteMessage: async ({ api }, { id }) => {
     await getData(api.DELETE('/messages/{message_id}', { params: { path: { message_id: id } } })).catch(ignoreNotFound);

@@ -1,9 +1,11 @@
 import { hasStatus } from '../../entities/apiError';
+import type { Entity, Upserts } from '../../entities/collections';
 import { createId } from '../../entities/ids';
 import {
   formatPreview,
   type ItemCreation,
   type ItemDeletion,
+  precedesCachedItems,
   type ThreadContent,
 } from '../../entities/threads/entries';
 import type { Write } from '../../entities/writes';
@@ -38,6 +40,19 @@ export async function enqueueItemDeletion(
     .writes.filter((write) => 'id' in write && write.id === deletion.id);
   await enqueueWrite(session, deletion, { threadKey: getThreadKey(deletion.threadId), label });
   await Promise.all(obsoleteWrites.map((write) => discardWrite(session, write)));
+}
+
+/**
+ * Returns the result of a sender whose creation the server answered with `item`. The answer to a late retry can be older
+ * than the cached history. Caching it would move the paging cursor past the items in between, so it is left to the sync.
+ */
+export function buildItemUpserts<Name extends 'messages' | 'groupPosts'>(
+  { cache }: Session,
+  collectionName: Name,
+  item: Entity<Name>,
+): Upserts | undefined {
+  const cachedItems = cache.store.getState().collections[collectionName];
+  return precedesCachedItems(cachedItems, item) ? undefined : { [collectionName]: [item] };
 }
 
 /** A rejection handler for the request of a deletion, which has succeeded when the server never had the item. */

@@ -5,7 +5,7 @@ import type { LocalImage } from '../../../src/entities/images/attachments';
 import { getSnapshot, type Session } from '../../../src/usecases/session/session';
 import { enqueueItem, enqueueItemDeletion } from '../../../src/usecases/threads/items';
 import { startChatServer } from '../../support/chatServer';
-import { buildConversation } from '../../support/factories/chat';
+import { buildConversation, buildMessage } from '../../support/factories/chat';
 import { buildLocalImage } from '../../support/factories/images';
 import { buildAccount } from '../../support/factories/people';
 import { connectSession, restartSession, startSession } from '../../support/startSession';
@@ -105,4 +105,17 @@ test('deleting a pending message also deletes the copy whose acknowledgement was
   await waitForEmptyQueue(app.session);
 
   expect(chatServer.messages).toMatchObject([{ text: '', deleted: true }]);
+});
+
+test('a resent message that precedes the cached history leaves no gap', async () => {
+  const { app, chatServer } = await startChatSession();
+  await sendAndLoseAcknowledgement({ app, chatServer });
+  const latestMessage = buildMessage(conversation, { text: 'Much later', sequence: 5000 });
+  app.server.record({ resetScopeIds: [conversation.id], upserts: { messages: [latestMessage] } });
+  await app.session.synchronize();
+
+  await connectSession(app.session);
+  await waitForEmptyQueue(app.session);
+
+  expect(listEntries(app.session)).toMatchObject([{ text: 'Much later' }]);
 });
