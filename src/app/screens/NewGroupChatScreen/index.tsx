@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { titleFormSchema } from '../../../entities/chat/titleSchema';
 import { getErrorMessage } from '../../../entities/errorMessages';
-import { createId } from '../../../entities/ids';
 import { createGroupChat } from '../../../usecases/chat/conversations';
 import { ConnectedOfflineBanner } from '../../components/ConnectedOfflineBanner';
 import { DiscardChangesPrompt } from '../../components/DiscardChangesPrompt';
@@ -15,19 +14,23 @@ import { TextField } from '../../components/TextField';
 import { useSession } from '../../contexts/SessionContext';
 import { useOtherPeople } from '../../hooks/useOtherPeople';
 import { useForm } from '../../hooks/useForm';
+import { useRequestId } from '../../hooks/useRequestId';
 import type { ScreenProps } from '../../navigation/types';
 import { spacing } from '../../styles/metrics';
 
 export function NewGroupChatScreen({ navigation }: ScreenProps<'NewGroupChat'>) {
   const session = useSession();
   const people = useOtherPeople();
-  const [requestId] = useState(createId);
+  const getRequestId = useRequestId();
   const [memberIds, setMemberIds] = useState<string[]>([]);
   const [conversationId, setConversationId] = useState<string>();
   const form = useForm({
     initialValues: { title: '' },
     schema: titleFormSchema,
-    onSubmit: ({ title }) => createGroupChat(session, { requestId, title, memberIds }).then(setConversationId),
+    onSubmit: async ({ title }) => {
+      const input = { title, memberIds };
+      setConversationId(await createGroupChat(session, { ...input, requestId: getRequestId(input) }));
+    },
   });
 
   useEffect(() => {

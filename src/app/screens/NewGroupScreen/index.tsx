@@ -4,7 +4,6 @@ import { useRef, useState } from 'react';
 
 import type { GroupFields } from '../../../entities/groups/groupForm';
 import { listMembers } from '../../../entities/groups/members';
-import { createId } from '../../../entities/ids';
 import { formatCount } from '../../../entities/text';
 import { createGroup } from '../../../usecases/groups/management';
 import { AddMembersSheet } from '../../components/groups/AddMembersSheet';
@@ -16,22 +15,23 @@ import { MemberRow } from '../../components/MemberRow';
 import { Tag } from '../../components/Tag';
 import { useSession } from '../../contexts/SessionContext';
 import { useCollection } from '../../hooks/useCache';
+import { useRequestId } from '../../hooks/useRequestId';
 import type { ScreenProps } from '../../navigation/types';
 
 export function NewGroupScreen({ navigation }: ScreenProps<'NewGroup'>) {
   const session = useSession();
   const people = useCollection('people');
-  const lastAttempt = useRef({ input: '', groupId: '' });
+  const getRequestId = useRequestId();
+  const groupId = useRef('');
   const [chosenIds, setChosenIds] = useState<string[]>([]);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const members = listMembers({ memberIds: chosenIds, ownerId: session.userId }, people);
   const memberIds = members.map(({ id }) => id);
 
   function submitGroup(fields: GroupFields): Promise<void> {
-    // The server answers a known id with the earlier group, which would drop the edits made since that attempt.
-    const input = JSON.stringify([fields, memberIds]);
-    if (input !== lastAttempt.current.input) lastAttempt.current = { input, groupId: createId() };
-    return createGroup(session, { id: lastAttempt.current.groupId, ...fields, memberIds });
+    const input = { ...fields, memberIds };
+    groupId.current = getRequestId(input);
+    return createGroup(session, { ...input, id: groupId.current });
   }
 
   return (
@@ -41,7 +41,7 @@ export function NewGroupScreen({ navigation }: ScreenProps<'NewGroup'>) {
       initialValues={{ name: '', description: '' }}
       hasOtherChanges={memberIds.length > 0}
       onSubmit={submitGroup}
-      onSaved={() => navigation.replace('GroupDetail', { groupId: lastAttempt.current.groupId })}
+      onSaved={() => navigation.replace('GroupDetail', { groupId: groupId.current })}
     >
       <ListSection title={formatCount(memberIds.length + 1, 'member')} footer="Only members can read the group.">
         <ListRow title="Add members" icon={AddIcon} onPress={() => setIsSheetVisible(true)} />
