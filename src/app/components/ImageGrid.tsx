@@ -29,7 +29,7 @@ function splitIntoRows(images: readonly Attachment[]): Attachment[][] {
   );
 }
 
-/** Thumbnails that open the full-screen viewer. Renders nothing without images. */
+/** Thumbnails that open the full-screen viewer. Renders nothing without images. Give it a `key` in a recycled row. */
 export function ImageGrid({
   images,
   width,

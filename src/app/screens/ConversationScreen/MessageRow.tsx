@@ -31,7 +31,13 @@ export const MessageRow = memo(function MessageRow(props: Props) {
       {showsSender && isFirstOfGroup && <SenderLabel senderId={entry.authorId} />}
       <View style={[styles.content, isOwn ? styles.own : styles.received, showsSender && styles.indented]}>
         {entry.images.length > 0 && (
-          <ImageGrid images={entry.images} width={IMAGE_WIDTH} borderRadius={radius.bubble} onLongPress={openActions} />
+          <ImageGrid
+            key={entry.id}
+            images={entry.images}
+            width={IMAGE_WIDTH}
+            borderRadius={radius.bubble}
+            onLongPress={openActions}
+          />
         )}
         {(entry.text !== '' || entry.deleted) && (
           <MessageBubble entry={entry} isOwn={isOwn} onOpenActions={openActions} />

@@ -42,7 +42,7 @@ export const PostRow = memo(function PostRow({ entry, onOpenActions }: Props) {
           {deleted && <Text color="textSecondary">Post deleted</Text>}
           {text !== '' && <LinkedText text={text} />}
         </EntryPressable>
-        <ImageGrid images={images} onLongPress={openActions} />
+        <ImageGrid key={entry.id} images={images} onLongPress={openActions} />
       </View>
     </View>
   );
