@@ -5,14 +5,12 @@ import { isEmployee } from '../../../entities/people';
 import { Button } from '../../components/Button';
 import { ConnectedOfflineBanner } from '../../components/ConnectedOfflineBanner';
 import { EmptyState } from '../../components/EmptyState';
-import { ErrorState } from '../../components/ErrorState';
+import { FirstSyncPlaceholder } from '../../components/FirstSyncPlaceholder';
 import { LargeTitleHeader } from '../../components/LargeTitleHeader';
 import { Screen } from '../../components/Screen';
 import { ListSkeleton } from '../../components/Skeleton';
 import { useCollection, useHasSynced } from '../../hooks/useCache';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
-import { useIsOnline } from '../../hooks/useIsOnline';
-import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { GroupList } from './GroupList';
 
 export function GroupsScreen() {
@@ -20,13 +18,12 @@ export function GroupsScreen() {
   const canCreate = isEmployee(useCurrentUser().role);
   const groups = useCollection('groups');
   const hasSynced = useHasSynced();
-  const isOnline = useIsOnline();
-  const { refreshing, onRefresh } = usePullToRefresh();
   const openNewGroup = () => navigation.navigate('NewGroup');
 
   function renderContent() {
-    if (!hasSynced && isOnline) return <ListSkeleton rowCount={4} />;
-    if (!hasSynced) return <ErrorState title="Your groups did not load" onRetry={onRefresh} retrying={refreshing} />;
+    if (!hasSynced) {
+      return <FirstSyncPlaceholder skeleton={<ListSkeleton rowCount={4} />} errorTitle="Your groups did not load" />;
+    }
     if (groups.size > 0) return <GroupList />;
     return (
       <EmptyState

@@ -3,25 +3,14 @@ import { useNavigation } from '@react-navigation/native';
 
 import { Button } from '../../components/Button';
 import { ConnectedOfflineBanner } from '../../components/ConnectedOfflineBanner';
-import { ErrorState } from '../../components/ErrorState';
+import { FirstSyncPlaceholder } from '../../components/FirstSyncPlaceholder';
 import { FloatingButton } from '../../components/FloatingButton';
 import { LargeTitleHeader } from '../../components/LargeTitleHeader';
 import { Screen } from '../../components/Screen';
 import { useHasSynced } from '../../hooks/useCache';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
-import { useIsOnline } from '../../hooks/useIsOnline';
-import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { Feed } from './Feed';
 import { FeedSkeleton } from './FeedSkeleton';
-
-function FirstLoad() {
-  const { refreshing, onRefresh } = usePullToRefresh();
-  const isOnline = useIsOnline();
-  if (isOnline) return <FeedSkeleton />;
-  return (
-    <ErrorState title="Could not load the news" message="No connection" onRetry={onRefresh} retrying={refreshing} />
-  );
-}
 
 export function NewsScreen() {
   const navigation = useNavigation();
@@ -45,7 +34,11 @@ export function NewsScreen() {
         }
       />
       <ConnectedOfflineBanner />
-      {hasSynced ? <Feed isEditor={isEditor} /> : <FirstLoad />}
+      {hasSynced ? (
+        <Feed isEditor={isEditor} />
+      ) : (
+        <FirstSyncPlaceholder skeleton={<FeedSkeleton />} errorTitle="Could not load the news" />
+      )}
       {isEditor && <FloatingButton label="New post" onPress={() => navigation.navigate('PostEditor')} />}
     </Screen>
   );
