@@ -2,6 +2,7 @@ import type { Route } from '@playwright/test';
 
 import { getData } from '../support/api';
 import { captureScene } from '../support/captureScene';
+import { openMessageActions } from '../support/chat';
 import { expect, test } from '../support/fixtures';
 import {
   chooseGroupAction,
@@ -54,6 +55,26 @@ test('management by the owner', async ({ openPhone }) => {
   await chooseGroupAction(phone, 'Delete group');
   await expect(page.getByText('Delete Electronics 26?')).toBeVisible();
   await captureScene(phone, 'delete');
+});
+
+test('editing and leaving by another employee', async ({ openPhone }) => {
+  const phone = await openPhone(await signInSeededUser('Tobias Brandt'));
+  const { page } = phone;
+  await openGroupsTab(phone);
+  await page.getByRole('button', { name: /^Electronics 26/ }).click();
+  await chooseGroupAction(phone, 'Edit name and description');
+  await expect(page.getByRole('heading', { name: 'Edit group' })).toBeVisible();
+  await captureScene(phone, 'edit-group');
+  await page.getByRole('button', { name: 'Cancel' }).click();
+
+  await chooseGroupAction(phone, 'Leave group');
+  await expect(page.getByText('Leave Electronics 26?')).toBeVisible();
+  await captureScene(phone, 'leave');
+
+  await page.getByRole('button', { name: 'Cancel' }).click();
+  await openMessageActions(phone, 'Can we use a calculator?');
+  await expect(page.getByRole('button', { name: 'Delete post' })).toBeVisible();
+  await captureScene(phone, 'post-actions');
 });
 
 test('creation', async ({ openPhone }) => {
