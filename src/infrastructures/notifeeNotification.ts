@@ -36,7 +36,11 @@ export const ANDROID_CHANNELS: AndroidChannel[] = [...new Set(Object.values(CHAN
   ...channel,
 }));
 
-export const IOS_INVITATION_CATEGORY: IOSNotificationCategory = { id: 'invitation', actions: INVITATION_ACTIONS };
+/** The actions open the app, because on iOS React Native starts only with a window. */
+export const IOS_INVITATION_CATEGORY: IOSNotificationCategory = {
+  id: 'invitation',
+  actions: INVITATION_ACTIONS.map((action) => ({ ...action, foreground: true })),
+};
 
 /** Notifee renders the title and the body as HTML on Android. */
 function escapeHtml(text: string): string {
