@@ -7,6 +7,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { logError } from '../entities/logError';
+import { requestInitialUrl } from '../usecases/launchApp';
 import type { Root } from '../usecases/session/root';
 import { ToastProvider } from './components/Toast';
 import { RootContext } from './contexts/RootContext';
@@ -36,6 +37,7 @@ function LoadedApp({ root }: { root: Root }) {
   const session = useStore(root.authentication, (state) => state.session);
   const appearance = useStore(root.preferences.store, (preferences) => preferences.appearance);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  useEffect(() => void requestInitialUrl(root).catch(logError), [root]);
   useEffect(() => void root.clients.splashScreen.hide().catch(logError), [root]);
 
   return (

@@ -12,12 +12,16 @@ function requestUrl(root: Root, url: string | null | undefined): void {
   if (url?.startsWith(LINK_PREFIX)) root.navigation.setState({ pendingLink: url.slice(LINK_PREFIX.length) });
 }
 
+/** To be called for each new window. Without one, Android leaves the request for the URL unanswered. */
+export async function requestInitialUrl(root: Root): Promise<void> {
+  requestUrl(root, await root.clients.links.getInitialUrl());
+}
+
 async function loadRoot(clients: Clients): Promise<Root> {
   const root = await createRoot(clients);
   clients.links.subscribe((url) => requestUrl(root, url));
   registerInstallation(root).catch(logError);
   await restoreSession(root).catch(logError);
-  requestUrl(root, await clients.links.getInitialUrl().catch(logError));
   return root;
 }
 
