@@ -23,6 +23,8 @@ export type QueueFields = {
   /** `sent` means that the server has the write and the cache does not show its effect yet. */
   status: 'pending' | 'sent' | 'failed';
   failure: ApiFailure | null;
+  /** How often the server has answered this write with status 500 while syncs succeeded. */
+  serverErrorCount: number;
 };
 
 export type QueuedWrite<Content extends Write = Write> = Content & QueueFields;

@@ -40,6 +40,7 @@ export async function loadWriteQueue(namespace: StorageNamespace): Promise<Write
         queuedAt: new Date().toISOString(),
         status: 'pending',
         failure: null,
+        serverErrorCount: 0,
       };
       await namespace.write({ [queuedWrite.writeId]: queuedWrite });
       store.setState(({ writes }) => ({ writes: [...writes, queuedWrite] }));

@@ -44,7 +44,7 @@ export async function submitWrite(session: Session, write: Write, options: Enque
 }
 
 export async function retryWrite(session: Session, { writeId, threadKey }: QueuedWrite): Promise<void> {
-  await session.queue.updateWrite(writeId, { status: 'pending', failure: null });
+  await session.queue.updateWrite(writeId, { status: 'pending', failure: null, serverErrorCount: 0 });
   void flushThread(session, threadKey);
 }
 

@@ -1,7 +1,9 @@
-import { isTransientError, toApiFailure } from '../../entities/apiError';
+import { hasStatus, isTransientError, toApiFailure } from '../../entities/apiError';
 import type { QueuedWrite } from '../../entities/writes';
 import type { Session } from '../session/session';
 import { sendWrite } from './sendWrite';
+
+export const MAX_SERVER_ERROR_COUNT = 5;
 
 /** A failed write holds back the later writes of its thread, which would otherwise overtake it. */
 function findNextWrite({ queue }: Session, threadKey: string): QueuedWrite | undefined {
@@ -31,13 +33,23 @@ function recordRefusal({ queue }: Session, write: QueuedWrite, error: unknown): 
   return queue.updateWrite(write.writeId, { status: 'failed', failure: toApiFailure(error) });
 }
 
+/** An outage is retried without limit. A write on which a working server keeps failing is left to the user. */
+async function recordAttempt(session: Session, write: QueuedWrite, error: unknown): Promise<'retry' | 'stop'> {
+  if (!isTransientError(error)) return 'stop';
+  if (!hasStatus(error, 500) || !session.connection.getState().isOnline) return 'retry';
+
+  const serverErrorCount = write.serverErrorCount + 1;
+  await session.queue.updateWrite(write.writeId, { serverErrorCount });
+  return serverErrorCount < MAX_SERVER_ERROR_COUNT ? 'retry' : 'stop';
+}
+
 async function sendThread(session: Session, threadKey: string, firstWrite: QueuedWrite): Promise<void> {
   let write: QueuedWrite | undefined = firstWrite;
   while (write && !session.isClosed) {
     try {
       await deliverWrite(session, write);
     } catch (error) {
-      if (isTransientError(error)) break;
+      if ((await recordAttempt(session, write, error)) === 'retry') break;
       await recordRefusal(session, write, error);
     }
     write = findNextWrite(session, threadKey);

@@ -37,6 +37,7 @@ export function buildQueuedWrite<Content extends Write>(
     queuedAt: new Date().toISOString(),
     status: 'pending',
     failure: null,
+    serverErrorCount: 0,
     ...overrides,
   };
 }

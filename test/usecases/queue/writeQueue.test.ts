@@ -2,7 +2,8 @@ import { http, HttpResponse } from 'msw';
 
 import type { NotificationSettings } from '../../../src/entities/notifications/settings';
 import { discardWrite, retryWrite, submitWrite } from '../../../src/usecases/queue/enqueueWrite';
-import { flushWriteQueue } from '../../../src/usecases/queue/flushWriteQueue';
+import { flushWriteQueue, MAX_SERVER_ERROR_COUNT } from '../../../src/usecases/queue/flushWriteQueue';
+import type { Session } from '../../../src/usecases/session/session';
 import { buildAccount } from '../../support/factories/people';
 import { apiUrl, mockApi, respondWithError } from '../../support/mockApi';
 import { buildSettingsWrite, listQueuedWrites, queueSettingsWrite } from '../../support/queueSettingsWrite';
@@ -31,6 +32,12 @@ async function startWithRefusedWrite() {
   await queueSettingsWrite(app.session, 'message');
   await flushWriteQueue(app.session);
   return { ...app, acceptedKinds, refusedWrite };
+}
+
+async function failRepeatedly(session: Session, status: number) {
+  mockApi.use(http.put(`${apiUrl}/notification-settings`, () => respondWithError(status, 'server_error')));
+  await queueSettingsWrite(session);
+  for (let attemptIndex = 0; attemptIndex < MAX_SERVER_ERROR_COUNT; attemptIndex++) await flushWriteQueue(session);
 }
 
 test('a write that cannot be stored is rejected and not shown', async () => {
@@ -66,6 +73,32 @@ test('a transient failure is retried without being overtaken', async () => {
   await queueSettingsWrite(session, 'message');
 
   await waitUntil(() => expect(acceptedKinds).toEqual(['news', 'message']));
+});
+
+test('a write that keeps getting status 500 fails, so that the user can discard it', async () => {
+  const { session } = await startSession();
+
+  await failRepeatedly(session, 500);
+
+  expect(listQueuedWrites(session)).toMatchObject([{ status: 'failed', failure: { status: 500 } }]);
+});
+
+test('a write stays pending for as long as the server is unavailable', async () => {
+  const { session } = await startSession();
+
+  await failRepeatedly(session, 503);
+
+  expect(listQueuedWrites(session)).toMatchObject([{ status: 'pending' }]);
+});
+
+test('a write stays pending on status 500 while syncs fail too', async () => {
+  const { session } = await startSession();
+  mockApi.use(http.get(`${apiUrl}/sync`, () => respondWithError(500, 'server_error')));
+  await session.synchronize();
+
+  await failRepeatedly(session, 500);
+
+  expect(listQueuedWrites(session)).toMatchObject([{ status: 'pending' }]);
 });
 
 test('a refused write keeps its reason across a restart and holds back its thread', async () => {
