@@ -2,24 +2,29 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { Clients } from '../../src/clients/clients';
+import type { TokenStorage } from '../../src/clients/storage';
 import { createId } from '../../src/entities/ids';
 
 const TAB_ID_KEY = 'skillyard.tabId';
-const TOKEN_KEY = 'skillyard.token';
+
+function createTokenStorage(key: string): TokenStorage {
+  return {
+    getToken: async () => sessionStorage.getItem(key),
+    setToken: async (token) => sessionStorage.setItem(key, token),
+    removeToken: async () => sessionStorage.removeItem(key),
+  };
+}
 
 /** Returns storage that belongs to this browser tab and outlasts a reload, so that two tabs are two phones. */
-export function createTabStorage(): Pick<Clients, 'storage' | 'tokenStorage'> {
+export function createTabStorage(): Pick<Clients, 'storage' | 'tokenStorage' | 'signedOutTokenStorage'> {
   const tabId = sessionStorage.getItem(TAB_ID_KEY) ?? createId();
   sessionStorage.setItem(TAB_ID_KEY, tabId);
 
   return {
     // An IndexedDB database, because a large cache exceeds the quota of sessionStorage.
     storage: createAsyncStorage(`skillyard-${tabId}`),
-    tokenStorage: {
-      getToken: async () => sessionStorage.getItem(TOKEN_KEY),
-      setToken: async (token) => sessionStorage.setItem(TOKEN_KEY, token),
-      removeToken: async () => sessionStorage.removeItem(TOKEN_KEY),
-    },
+    tokenStorage: createTokenStorage('skillyard.token'),
+    signedOutTokenStorage: createTokenStorage('skillyard.signedOutToken'),
   };
 }
 

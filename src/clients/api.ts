@@ -8,7 +8,7 @@ export const REQUEST_TIMEOUT_MS = 15_000;
 
 export type Api = Client<paths>;
 
-type Authentication = { token: string; onUnauthorized(): void };
+type Authentication = { token: string; onUnauthorized?(): void };
 
 async function fetchWithTimeout(server: ServerTransport, request: Request): Promise<Response> {
   const controller = new AbortController();
@@ -32,7 +32,7 @@ export function createApi(server: ServerTransport, authentication?: Authenticati
       const response = await fetchWithTimeout(server, request);
       if (response.ok) return response;
 
-      if (response.status === 401) authentication?.onUnauthorized();
+      if (response.status === 401) authentication?.onUnauthorized?.();
       throw createResponseError(response.status, await response.json().catch(() => null));
     },
   });

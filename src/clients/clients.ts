@@ -19,6 +19,8 @@ export type Clients = {
   server: ServerTransport;
   storage: KeyValueStorage;
   tokenStorage: TokenStorage;
+  /** Holds a signed-out user's token until the server has ended its session. */
+  signedOutTokenStorage: TokenStorage;
   pushGateway: PushGateway;
   appState: AppStateMonitor;
   backgroundFetch: BackgroundFetch;

@@ -15,6 +15,7 @@ export type Clipboard = {
 };
 
 export type Connectivity = {
+  /** Calls `listener` with the current state and after each change. */
   subscribe(listener: (isOnline: boolean) => void): Unsubscribe;
 };
 

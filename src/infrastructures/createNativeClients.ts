@@ -6,11 +6,11 @@ import BootSplash from 'react-native-bootsplash';
 import type { Clients } from '../clients/clients';
 import { createFileClients } from './createFileClients';
 import { createImageClients } from './createImageClients';
+import { createKeychainTokenStorage } from './createKeychainTokenStorage';
 import { createMeetingClients } from './createMeetingClients';
 import { createNetInfoConnectivity } from './createNetInfoConnectivity';
 import { createNotifeePushGateway } from './createNotifeePushGateway';
 import { createServerTransport } from './createServerTransport';
-import { keychainTokenStorage } from './keychainTokenStorage';
 import { nativeBackgroundFetch } from './nativeBackgroundFetch';
 import { nativePermissions } from './nativePermissions';
 
@@ -20,7 +20,8 @@ export function createNativeClients(apiUrl: string): Clients {
   return {
     server,
     storage: createAsyncStorage('skillyard'),
-    tokenStorage: keychainTokenStorage,
+    tokenStorage: createKeychainTokenStorage('session'),
+    signedOutTokenStorage: createKeychainTokenStorage('signedOutSession'),
     pushGateway: createNotifeePushGateway(),
     appState: {
       isActive: () => AppState.currentState === 'active',

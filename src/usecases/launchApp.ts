@@ -2,6 +2,7 @@ import type { Clients } from '../clients/clients';
 import { logError } from '../entities/logError';
 import { handlePushMessage } from './notifications/handlePushMessage';
 import { registerInstallation } from './notifications/registerDevice';
+import { endSignedOutSession } from './session/endSignedOutSession';
 import { createRoot, type Root } from './session/root';
 import { restoreSession } from './session/signIn';
 import { refreshInBackground } from './sync/refreshInBackground';
@@ -22,6 +23,7 @@ async function loadRoot(clients: Clients): Promise<Root> {
   clients.links.subscribe((url) => requestUrl(root, url));
   registerInstallation(root).catch(logError);
   await restoreSession(root).catch(logError);
+  clients.connectivity.subscribe((isOnline) => isOnline && void endSignedOutSession(clients).catch(logError));
   return root;
 }
 

@@ -51,6 +51,7 @@ export async function createTestPhone(options: PhoneOptions = {}): Promise<TestP
     server: { ...createServerStandIn(server.socket.url, device), url: apiUrl },
     storage,
     tokenStorage: createMemoryTokenStorage(),
+    signedOutTokenStorage: createMemoryTokenStorage(),
     pushGateway,
     clipboard: { copyText: jest.fn() },
     links: { ...systemClients.links, openUrl: jest.fn().mockResolvedValue(undefined) },

@@ -4,6 +4,7 @@ import { type Credentials, loadCredentials, saveCredentials } from '../../reposi
 import { removeOtherUsersData } from '../../repositories/userStores';
 import { registerDevice } from '../notifications/registerDevice';
 import { deleteUnusedImageFiles } from '../images/deleteImageFiles';
+import { endSignedOutSession } from './endSignedOutSession';
 import type { Root } from './root';
 import { openSession, type Session } from './session';
 import { endRevokedSession } from './signOut';
@@ -19,7 +20,8 @@ async function startSession(root: Root, credentials: Credentials): Promise<Sessi
 
 export async function signIn(root: Root, body: { email: string; password: string }): Promise<void> {
   const credentials = await getData(root.publicApi.POST('/auth/login', { body }));
-  // Completes an earlier sign-out that was interrupted.
+  // Completes an earlier sign-out that was interrupted or offline.
+  endSignedOutSession(root.clients).catch(logError);
   await root.clients.pushGateway.cancelAllNotices();
   await removeOtherUsersData(root.clients.storage, credentials.user.id);
   await saveCredentials(root.clients, credentials);

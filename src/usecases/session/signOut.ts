@@ -1,6 +1,8 @@
+import { logError } from '../../entities/logError';
 import { removeCredentials } from '../../repositories/credentials';
 import { removeSyncedUserData, removeUserData } from '../../repositories/userStores';
 import { deleteImageFiles } from '../images/deleteImageFiles';
+import { endSignedOutSession } from './endSignedOutSession';
 import type { Root } from './root';
 import { closeSession, type Session } from './session';
 
@@ -19,11 +21,11 @@ async function endSession(root: Root, session: Session, wasRevoked: boolean): Pr
   }
 }
 
-/** Removes everything of the user from the phone without waiting for the server. */
+/** Removes the user's data from the phone without waiting for the server. */
 export async function signOut(root: Root, session: Session): Promise<void> {
-  // Without a connection the server's session expires unused, because its only token is removed here.
-  session.api.POST('/auth/logout').catch(() => undefined);
+  await root.clients.signedOutTokenStorage.setToken(session.credentials.token).catch(logError);
   await endSession(root, session, false);
+  endSignedOutSession(root.clients).catch(logError);
 }
 
 /** Handles a 401. The queue and the drafts stay until the next sign-in, which keeps them only for the same user. */
