@@ -1,7 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { http, HttpResponse } from 'msw';
 
 import type { Appointment } from '../../src/entities/appointments/appointment';
 import { buildAppointment } from '../support/factories/appointments';
+import { apiUrl, mockApi } from '../support/mockApi';
 import { queueSettingsWrite } from '../support/queueSettingsWrite';
 import { renderApp } from '../support/renderApp';
 
@@ -34,6 +36,19 @@ test.each(['unknown/path', 'groups/%E0%A4%A', ''])('the link "%s" does not break
   await waitFor(() => expect(root.navigation.getState().pendingLink).toBeNull());
 
   expect(screen.queryByText('Something went wrong')).not.toBeOnTheScreen();
+});
+
+test('a screen that could not load offline loads by itself after the reconnection', async () => {
+  const url = `${apiUrl}/calendar/token.ics`;
+  const { device } = await renderApp({ link: 'profile' });
+  mockApi.use(http.get(`${apiUrl}/calendar-link`, () => HttpResponse.json({ url })));
+  device.setState({ isOnline: false });
+  await fireEvent.press(await screen.findByRole('button', { name: 'Calendar link' }));
+  await screen.findByRole('button', { name: 'Try again' });
+
+  device.setState({ isOnline: true });
+
+  expect(await screen.findByText(url)).toBeOnTheScreen();
 });
 
 test('signing out warns about unsent writes', async () => {
