@@ -15,6 +15,7 @@ from skillyard.core.runtime import Gateways, Runtime
 from skillyard.core.settings import Settings
 from skillyard.main.api import create_api
 from skillyard.main.body_limit import BodyLimitMiddleware
+from skillyard.main.cache_control import NoStoreMiddleware
 from skillyard.main.request_log import RequestLogMiddleware
 from skillyard.main.scheduler import run_scheduler
 from skillyard.meetings import socket_events as meeting_socket_events
@@ -45,6 +46,7 @@ def create_app(settings: Settings, gateways: Gateways) -> Application:
     api.state.runtime = runtime
     api.state.user_manager = UserManager(UserDatabase(runtime))
     api.add_middleware(GZipMiddleware, minimum_size=1000, compresslevel=1)
+    api.add_middleware(NoStoreMiddleware)
     api.add_middleware(BodyLimitMiddleware)
     api.add_middleware(RequestLogMiddleware)
 
