@@ -9,14 +9,14 @@ async function pressButton(name: string) {
 async function leaveForm(typedText: string) {
   await renderApp({ link: 'profile' });
   await pressButton('Change password');
-  await fireEvent.changeText(await screen.findByLabelText('Current password'), typedText);
-  await pressButton('Cancel');
+  await fireEvent.changeText(await screen.findByLabelText('New password'), typedText);
+  await pressButton('Back');
 }
 
 test('a form without changes closes without a question', async () => {
   await leaveForm('');
 
-  await waitFor(() => expect(screen.queryByLabelText('Current password')).not.toBeOnTheScreen());
+  await waitFor(() => expect(screen.queryByLabelText('New password')).not.toBeOnTheScreen());
 });
 
 test('"Keep editing" keeps what was typed', async () => {
@@ -24,7 +24,7 @@ test('"Keep editing" keeps what was typed', async () => {
 
   await pressButton('Keep editing');
 
-  expect(await screen.findByLabelText('Current password')).toHaveDisplayValue('half a password');
+  expect(await screen.findByLabelText('New password')).toHaveDisplayValue('half a password');
 });
 
 test('"Discard" closes the form', async () => {
@@ -33,6 +33,6 @@ test('"Discard" closes the form', async () => {
   await pressButton('Discard');
 
   await waitFor(() =>
-    expect(screen.queryByLabelText('Current password', { includeHiddenElements: true })).not.toBeOnTheScreen(),
+    expect(screen.queryByLabelText('New password', { includeHiddenElements: true })).not.toBeOnTheScreen(),
   );
 });
