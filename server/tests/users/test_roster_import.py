@@ -1,3 +1,5 @@
+from datetime import timedelta
+
 from skillyard.groups.schemas import MAX_MEMBER_COUNT
 from tests.support.administration import import_roster, update_user
 from tests.support.appointments import create_appointment
@@ -42,6 +44,15 @@ async def test_second_import_creates_nothing_twice(admin, deliver_mail):
     assert list_results(response) == ["unchanged", "unchanged"]
     assert [group["name"] for group in await admin.list_synced("groups")] == ["Electronics 27"]
     assert sorted(mail.recipient for mail in await deliver_mail()) == ["nora@example.org", "samir@example.org"]
+
+
+async def test_invitations_do_not_delay_a_reset_mail(admin, participant, anonymous_client, clock, deliver_mail):
+    await import_roster(admin, ROSTER)
+    clock.advance(timedelta(seconds=1))
+
+    await anonymous_client.post("/auth/reset", json={"email": participant.email})
+
+    assert (await deliver_mail())[0].recipient == participant.email
 
 
 async def test_skipped_row_does_not_stop_the_others(admin):

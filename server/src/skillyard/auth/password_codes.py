@@ -4,11 +4,12 @@ import secrets
 from collections.abc import Sequence
 from datetime import timedelta
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import delete, insert, select, update
 
 from skillyard.auth.sessions import revoke_user_sessions
 from skillyard.auth.throttling import clear_attempts
 from skillyard.core.errors import InvalidInputError
+from skillyard.core.queries import match_any_id
 from skillyard.core.signing import compute_keyed_hash
 from skillyard.core.transaction import Transaction
 from skillyard.mail.queue import queue_mail
@@ -33,12 +34,16 @@ If you did not ask for it, ignore this mail. Your password stays the same.
 
 async def issue_password_codes(transaction: Transaction, *, users: Sequence[User], lifetime: timedelta) -> list[str]:
     """Replace the code of each of `users` and return the new codes in the same order."""
-    await transaction.session.execute(delete(PasswordCode).where(PasswordCode.user_id.in_(user.id for user in users)))
+    if not users:
+        return []
+    user_ids = [user.id for user in users]
+    await transaction.session.execute(delete(PasswordCode).where(match_any_id(PasswordCode.user_id, user_ids)))
     codes = ["".join(secrets.choice(CODE_ALPHABET) for _ in range(CODE_LENGTH)) for _ in users]
-    transaction.session.add_all(
-        PasswordCode(user_id=user.id, code_hash=_hash_code(transaction, code), expires_at=transaction.now + lifetime)
-        for user, code in zip(users, codes, strict=True)
-    )
+    rows = [
+        {"user_id": user_id, "code_hash": _hash_code(transaction, code), "expires_at": transaction.now + lifetime}
+        for user_id, code in zip(user_ids, codes, strict=True)
+    ]
+    await transaction.session.execute(insert(PasswordCode), rows)
     return codes
 
 

@@ -9,7 +9,7 @@ from skillyard.auth.password_codes import issue_password_codes
 from skillyard.change_log.transaction import SyncedTransaction
 from skillyard.core.errors import ConflictError
 from skillyard.core.transaction import Transaction
-from skillyard.mail.queue import queue_mail
+from skillyard.mail.queue import NewMail, queue_mails
 from skillyard.models.auth import PasswordCode
 from skillyard.models.mail import QueuedMail
 from skillyard.models.users import User
@@ -39,9 +39,11 @@ async def invite_users(transaction: SyncedTransaction, *, new_users: Sequence[Ne
 
 async def send_invitations(transaction: Transaction, *, users: Sequence[User]) -> None:
     codes = await issue_password_codes(transaction, users=users, lifetime=INVITATION_LIFETIME)
+    mails = []
     for user, code in zip(users, codes, strict=True):
         body = INVITATION_BODY.format(display_name=user.display_name, code=code, lifetime_days=INVITATION_LIFETIME.days)
-        queue_mail(transaction, user_id=user.id, recipient=user.email, subject=INVITATION_SUBJECT, body=body)
+        mails.append(NewMail(user_id=user.id, recipient=user.email, subject=INVITATION_SUBJECT, body=body))
+    await queue_mails(transaction, mails=mails, is_bulk=len(mails) > 1)
 
 
 async def resend_invitation(transaction: Transaction, *, user: User) -> None:
