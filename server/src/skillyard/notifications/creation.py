@@ -5,18 +5,20 @@ from datetime import datetime
 from functools import partial
 from uuid import UUID, uuid5
 
-from sqlalchemy import text
+from sqlalchemy import select, text
 
 from skillyard.change_log.changes import record_change
 from skillyard.change_log.transaction import SyncedTransaction
+from skillyard.core.queries import match_any_id
 from skillyard.core.runtime import Runtime
+from skillyard.core.transaction import Transaction
 from skillyard.models.change_log import Collection
-from skillyard.models.notifications import NotificationKind
+from skillyard.models.notifications import Notification, NotificationKind
 from skillyard.notifications.schemas import NotificationSchema
 from skillyard.realtime import get_user_room
 
 # Each takes one of the 100 connections in the Redis pool.
-CONCURRENT_PUSH_COUNT = 25
+CONCURRENT_PUSH_COUNT = 50
 
 # One array for each column, so that one prepared statement serves any number of rows.
 INSERT_NEW_NOTIFICATIONS = text("""
@@ -43,13 +45,17 @@ class NewNotification:
     actor_id: UUID | None = None
     mail_due_at: datetime | None = None
 
+    @property
+    def id(self) -> UUID:
+        return uuid5(self.user_id, self.key)
+
 
 async def create_notifications(transaction: SyncedTransaction, *, notifications: Iterable[NewNotification]) -> None:
     """Store the notifications whose key is new to their user, and push them after the commit.
 
     A kind that the user switched off is stored and pushed too: the phone lists it without showing a banner.
     """
-    by_id = {uuid5(notification.user_id, notification.key): notification for notification in notifications}
+    by_id = {notification.id: notification for notification in notifications}
     if not by_id:
         return
     columns = {field.name: [getattr(item, field.name) for item in by_id.values()] for field in fields(NewNotification)}
@@ -66,6 +72,13 @@ async def create_notifications(transaction: SyncedTransaction, *, notifications:
             announce=False,
         )
     transaction.after_commit.append(partial(_push_notifications, transaction.runtime, created))
+
+
+async def repeat_pushes(transaction: Transaction, *, ids: Sequence[UUID]) -> None:
+    """Push the stored notifications `ids` again after the commit. A phone ignores those that it already has."""
+    rows = await transaction.session.execute(select(Notification.__table__).where(match_any_id(Notification.id, ids)))
+    stored = [NotificationSchema.model_validate(row._asdict()) for row in rows]
+    transaction.after_commit.append(partial(_push_notifications, transaction.runtime, stored))
 
 
 async def _push_notifications(runtime: Runtime, notifications: Sequence[NotificationSchema]) -> None:

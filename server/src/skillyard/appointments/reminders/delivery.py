@@ -1,7 +1,7 @@
 """Delivers due reminders in three steps: claim and store, push, delete.
 
 A process that dies after the first step leaves its claim to expire. The process that takes it over stores nothing,
-because the notification keys exist, and makes the recipients sync instead.
+because the notification keys exist, and pushes the stored notifications again.
 """
 
 from collections.abc import Sequence
@@ -17,7 +17,7 @@ from skillyard.core.runtime import Runtime
 from skillyard.core.transaction import Transaction, begin_read
 from skillyard.models.appointments import PendingReminder
 from skillyard.models.notifications import NotificationKind
-from skillyard.notifications.creation import NewNotification, create_notifications
+from skillyard.notifications.creation import NewNotification, create_notifications, repeat_pushes
 
 BATCH_SIZE = 20  # Small enough to be pushed well within CLAIM_TIMEOUT.
 CLAIM_TIMEOUT = timedelta(seconds=1)
@@ -80,10 +80,9 @@ async def store_due_reminders(transaction: SyncedTransaction) -> list[Claim]:
         update(PendingReminder).where(_match_claims(claims)).values(claimed_until=transaction.now + CLAIM_TIMEOUT)
     )
     notifications = await _build_notifications(transaction, claims)
+    if abandoned_ids := {claim.appointment_id for claim in claims if claim.previously_claimed_until}:
+        await repeat_pushes(transaction, ids=[item.id for item in notifications if item.subject_id in abandoned_ids])
     await create_notifications(transaction, notifications=notifications)
-
-    abandoned_ids = {claim.appointment_id for claim in claims if claim.previously_claimed_until}
-    transaction.announced_user_ids.update(item.user_id for item in notifications if item.subject_id in abandoned_ids)
     return claims
 
 
