@@ -1,9 +1,10 @@
 from dataclasses import dataclass
 from datetime import timedelta
-from functools import partial
+from functools import lru_cache, partial
 from uuid import UUID, uuid4
 
 import jwt
+from pydantic import SecretStr
 from sqlalchemy import ColumnElement, bindparam, delete, select, update
 
 from skillyard.core.runtime import Runtime
@@ -13,6 +14,7 @@ from skillyard.models.users import User
 
 SESSION_IDLE_TIMEOUT = timedelta(days=90)
 SESSION_EXTENSION_INTERVAL = timedelta(days=1)
+DECODED_TOKEN_CACHE_SIZE = 10_000
 TOKEN_ALGORITHM = "HS256"
 TOKEN_AUDIENCE = "skillyard:session"
 
@@ -39,15 +41,15 @@ def start_session(transaction: Transaction, *, user_id: UUID) -> str:
         UserSession(id=session_id, user_id=user_id, created_at=transaction.now, expires_at=expires_at)
     )
     claims = {"sub": str(user_id), "sid": str(session_id), "aud": TOKEN_AUDIENCE}
-    return jwt.encode(claims, _load_token_key(transaction.runtime), TOKEN_ALGORITHM)
+    return jwt.encode(claims, _load_token_key(transaction.runtime.settings.secret_key), TOKEN_ALGORITHM)
 
 
 async def find_viewer_by_token(runtime: Runtime, *, token: str) -> Viewer | None:
     try:
-        claims = jwt.decode(token, _load_token_key(runtime), [TOKEN_ALGORITHM], audience=TOKEN_AUDIENCE)
+        session_id = _decode_session_id(token, runtime.settings.secret_key)
     except jwt.InvalidTokenError:
         return None
-    return await find_viewer(runtime, session_id=UUID(claims["sid"]))
+    return await find_viewer(runtime, session_id=session_id)
 
 
 async def find_viewer(runtime: Runtime, *, session_id: UUID) -> Viewer | None:
@@ -72,8 +74,14 @@ async def revoke_user_sessions(transaction: Transaction, *, user_id: UUID, kept_
     await _revoke_sessions(transaction, (UserSession.user_id == user_id) & (UserSession.id != kept_session_id))
 
 
-def _load_token_key(runtime: Runtime) -> jwt.Key:
-    return jwt.Key.load(runtime.settings.secret_key.get_secret_value(), TOKEN_ALGORITHM)
+def _load_token_key(secret_key: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret_key.get_secret_value(), TOKEN_ALGORITHM)
+
+
+@lru_cache(maxsize=DECODED_TOKEN_CACHE_SIZE)
+def _decode_session_id(token: str, secret_key: SecretStr) -> UUID:
+    """The result can be cached because a token has no expiry."""
+    return UUID(jwt.decode(token, _load_token_key(secret_key), [TOKEN_ALGORITHM], audience=TOKEN_AUDIENCE)["sid"])
 
 
 async def _extend_session(runtime: Runtime, *, session_id: UUID) -> None:

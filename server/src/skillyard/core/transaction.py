@@ -19,9 +19,12 @@ class Transaction:
     after_commit: list[Callable[[], Awaitable[object]]] = field(default_factory=list)
 
 
-def begin_write(runtime: Runtime) -> AbstractAsyncContextManager[Transaction]:
+@asynccontextmanager
+async def begin_write(runtime: Runtime) -> AsyncIterator[Transaction]:
     """Open a transaction for data that phones do not cache. Synced data needs `begin_synced_write`."""
-    return _begin_transaction(runtime, runtime.database.write_engine)
+    async with _begin_transaction(runtime, runtime.database.write_engine) as transaction:
+        yield transaction
+        await transaction.session.commit()
 
 
 def begin_read(runtime: Runtime) -> AbstractAsyncContextManager[Transaction]:
@@ -39,7 +42,6 @@ async def _begin_transaction(runtime: Runtime, engine: AsyncEngine) -> AsyncIter
     async with runtime.database.create_session(bind=engine) as session:
         transaction = Transaction(runtime=runtime, session=session, now=runtime.gateways.clock())
         yield transaction
-        await session.commit()
 
     for callback in transaction.after_commit:
         try:
