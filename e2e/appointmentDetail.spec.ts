@@ -1,8 +1,9 @@
 import type { Appointment } from '../src/entities/appointments/appointment';
 import { addDays } from '../src/entities/dates';
 import { getData } from './support/api';
-import { getDayOfNextWeek, getInstant, planAppointment, relaunchAfterSaving } from './support/calendarViews';
+import { getDayOfNextWeek, getInstant, planAppointment } from './support/calendarViews';
 import { expect, test } from './support/fixtures';
+import { waitForStoredCache } from './support/storage';
 import { createUser, type TestUser } from './support/users';
 
 const tuesday = getDayOfNextWeek(1);
@@ -48,7 +49,8 @@ test('a response given offline survives a restart and is sent after reconnecting
   await page.getByRole('button', { name: 'This appointment' }).click();
   await expect(page.getByText('1 declined')).toBeVisible();
 
-  await relaunchAfterSaving(phone, { link });
+  await waitForStoredCache(phone);
+  await phone.launch(undefined, { link });
   await expect(page.getByText('Pending', { exact: true })).toBeVisible();
   await phone.goOnline();
 

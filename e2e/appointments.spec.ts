@@ -129,3 +129,24 @@ test('after a conflict, saving again keeps both devices’ changes', async ({ op
   const [saved] = (await listSyncedEntities(organizer)).appointments;
   expect([saved?.location, Date.parse(saved?.start ?? '')]).toEqual(['B 114', Date.parse(getInstant(day, '11:00'))]);
 });
+
+test('a series saved offline can be cancelled as a whole before it is sent', async ({ openPhone }) => {
+  const phone = await openPhone(organizer);
+  const editor = new AppointmentEditor(phone.page);
+  await editor.getButton('New appointment').click();
+  await editor.fillField('Title', 'Soldering test');
+  await editor.setDate('Start', tomorrow);
+  await editor.repeatWeekly({ extraWeekdays: [], until: addDays(tomorrow, 7) });
+  await phone.goOffline();
+  await editor.pressSave();
+  await getEntry(phone, 'Soldering test, Pending').click();
+
+  await editor.getButton('Cancel appointment').click();
+  await phone.page.getByRole('tab', { name: 'This and following' }).click();
+  await editor.getButton('Cancel appointments').click();
+  await phone.goOnline();
+
+  await expect
+    .poll(async () => (await listSyncedEntities(organizer)).appointments.map(({ status }) => status))
+    .toEqual(['cancelled', 'cancelled']);
+});

@@ -1,15 +1,8 @@
 import { addDays, addMonths, formatLongDate, getDateParts, getMonthStart } from '../src/entities/dates';
-import {
-  getDayOfNextWeek,
-  getEntry,
-  getInstant,
-  planAppointment,
-  relaunchAfterSaving,
-  relaunchAt,
-  swipe,
-} from './support/calendarViews';
+import { getDayOfNextWeek, getEntry, getInstant, planAppointment, relaunchAt, swipe } from './support/calendarViews';
 import { expect, test } from './support/fixtures';
 import type { Phone } from './support/Phone';
+import { waitForStoredCache, waitForStoredValue } from './support/storage';
 import { createUser, type TestUser } from './support/users';
 
 const monday = getDayOfNextWeek(0);
@@ -74,8 +67,9 @@ test('a swipe shows the previous week', async () => {
 test('the week view is remembered after a restart', async () => {
   await phone.page.getByRole('tab', { name: 'Week' }).click();
   await expect(getEntry(phone, 'CAD practice')).toBeVisible();
+  await waitForStoredValue(phone, /"week"/);
 
-  await relaunchAfterSaving(phone);
+  await phone.launch();
 
   await expect(phone.page.getByRole('tab', { name: 'Week', selected: true })).toBeVisible();
 });
@@ -111,8 +105,9 @@ test('a free slot of the week creates an appointment at that time', async () => 
 });
 
 test('an offline launch shows the cached appointments', async () => {
+  await waitForStoredCache(phone);
   await phone.goOffline();
-  await relaunchAfterSaving(phone);
+  await phone.launch();
 
   await getDayButton(phone, tuesday).click();
 

@@ -4,13 +4,10 @@ import moment from 'moment';
 import { addDays, type DayKey, getWeekStart } from '../../src/entities/dates';
 import type { components } from '../../src/generated/api';
 import { getData } from './api';
-import type { LaunchOptions, Phone } from './Phone';
+import type { Phone } from './Phone';
 import type { TestUser } from './users';
 
 type Fields = Omit<components['schemas']['CreateAppointmentRequest'], 'start' | 'end'>;
-
-/** The app updates the screen first and saves afterwards, and nothing on the screen shows the end of the save. */
-const STORAGE_WRITE_MS = 1000;
 
 /** The days of next week, which lie in the future for the server. Index 0 is Monday. */
 export function getDayOfNextWeek(dayIndex: number): DayKey {
@@ -32,12 +29,6 @@ export function planAppointment(organizer: TestUser, day: DayKey, times: string,
 export async function relaunchAt(phone: Phone, instant: string): Promise<void> {
   await phone.page.clock.install({ time: instant });
   await phone.launch();
-}
-
-/** Restarts the app once the writes that it has started are in the preview's storage. */
-export async function relaunchAfterSaving(phone: Phone, options?: LaunchOptions): Promise<void> {
-  await phone.page.waitForTimeout(STORAGE_WRITE_MS);
-  await phone.launch(undefined, options);
 }
 
 /** Returns the row or block whose accessible name starts with `prefix`. */
