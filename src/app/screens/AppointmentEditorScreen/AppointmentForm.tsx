@@ -39,7 +39,7 @@ export function AppointmentForm(props: Props) {
 
   const leaveScreen = useEffectEvent(() => {
     if (saveState.status === 'sent') showToast('Appointment saved');
-    if (saveState.status === 'queued') showToast('Saved. Invitees are told once you are online.');
+    if (saveState.status === 'queued') showToast('Saved on this phone. Invitees have not been told yet.');
     const day = toDayKey(alignStartWithSeries(values).start);
     if (original) navigation.goBack();
     else navigation.popTo('Home', { screen: 'Calendar', params: { day } });
