@@ -1,5 +1,5 @@
-import { getDayBounds, MINUTE_MS, MINUTES_PER_DAY, type DayKey } from '../dates';
-import { getResponse, type InvitationResponse, type LocalAppointment } from './appointment';
+import { getDayBounds, MINUTE_MS, MINUTES_PER_DAY, toDayKey, type DayKey } from '../dates';
+import { getResponse, type InvitationResponse, type LocalAppointment, type Series } from './appointment';
 
 /** An appointment with the values that the views compare many times, parsed once. */
 export type CalendarEntry = LocalAppointment & {
@@ -63,4 +63,19 @@ export function findCurrentOrNextEntry(entries: readonly CalendarEntry[], nowMs:
 
   const runningEntries = listOverlappingEntries(entries, { startMs: nowMs, endMs: nowMs }).filter(isAttended);
   return runningEntries.filter((entry) => !lastsFullDay(entry)).at(-1) ?? nextEntry ?? runningEntries.at(-1);
+}
+
+/**
+ * Returns the repeat rule of `entry`, ending on the user's last occurrence that follows it. The stored `until` outlives
+ * a cancellation, a removal or a move to other weekdays from a later date onward.
+ */
+export function getEffectiveSeries(entries: readonly CalendarEntry[], entry: CalendarEntry): Series | null {
+  const { series } = entry;
+  if (!series || entry.isOnlyQueued) return series;
+
+  const lastOccurrence = entries
+    .filter(({ seriesId, status }) => seriesId === entry.seriesId && status !== 'cancelled')
+    .filter((occurrence) => occurrence.series?.weekdays.join() === series.weekdays.join())
+    .at(-1);
+  return lastOccurrence ? { ...series, until: toDayKey(lastOccurrence.startMs) } : series;
 }

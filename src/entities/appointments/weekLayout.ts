@@ -55,13 +55,13 @@ function groupOverlapping<Range extends MinuteRange>(ranges: Range[]): Range[][]
 /** Puts each range into the first column that is free at its start. */
 function assignColumns(group: (MinuteRange & { entry: CalendarEntry })[]): WeekBlock[] {
   const columnEndMinutes: number[] = [];
-  const placedRanges = group.map((range) => {
+  const assignedRanges = group.map((range) => {
     const freeIndex = columnEndMinutes.findIndex((endMinute) => endMinute <= range.startMinute);
     const columnIndex = freeIndex === -1 ? columnEndMinutes.length : freeIndex;
     columnEndMinutes[columnIndex] = range.endMinute;
     return { ...range, columnIndex };
   });
-  return placedRanges.map((range) => ({ ...range, columnCount: columnEndMinutes.length }));
+  return assignedRanges.map((range) => ({ ...range, columnCount: columnEndMinutes.length }));
 }
 
 function layOutDay(entries: readonly CalendarEntry[], day: DayKey): WeekDay {

@@ -1,11 +1,12 @@
 import {
   findCurrentOrNextEntry,
+  getEffectiveSeries,
   listClashes,
   listEntriesOnDay,
   type CalendarEntry,
 } from '../../../src/entities/appointments/calendarEntries';
 import { listDays } from '../../../src/entities/dates';
-import { buildEntries, buildInvitation } from '../../support/factories/appointments';
+import { buildEntries, buildInvitation, buildSeries } from '../../support/factories/appointments';
 
 const userId = 'amira';
 const declined = { invitations: [buildInvitation(userId, 'declined')] };
@@ -94,4 +95,14 @@ describe('the current or next appointment', () => {
       'first',
     );
   });
+});
+
+test.each([
+  ['cancelled', { status: 'cancelled' as const }],
+  ['moved to another weekday', { series: { intervalWeeks: 1, weekdays: [3], until: '2027-01-27' } }],
+])('a series ends before the occurrences that were %s', (_, changes) => {
+  const occurrences = buildSeries(['2027-01-12', '2027-01-19', '2027-01-26']);
+  const entries = buildEntries(occurrences.map((item, index) => (index === 2 ? { ...item, ...changes } : item)));
+
+  expect(getEffectiveSeries(entries, entries[0] as CalendarEntry)?.until).toBe('2027-01-19');
 });

@@ -9,8 +9,8 @@ import { Text } from '../../components/Text';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useNow } from '../../hooks/useNow';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
-import { useTheme } from '../../styles/theme';
 import { SCREEN_PADDING, spacing } from '../../styles/metrics';
+import { useTheme } from '../../styles/theme';
 import { ChangeBanner } from './ChangeBanner';
 import { ClashBanner } from './ClashBanner';
 import { Fields } from './Fields';
@@ -55,7 +55,7 @@ export function AppointmentContent({ entry, entries }: Props) {
         <WriteBanners entry={entry} />
         <ChangeBanner entry={entry} nowMs={nowMs} />
         {isOpen(entry, nowMs) && <ClashBanner entry={entry} entries={entries} nowMs={nowMs} />}
-        <Fields entry={entry} nowMs={nowMs} />
+        <Fields entry={entry} entries={entries} nowMs={nowMs} />
         {!isCancelled && !entry.isOnlyQueued && (
           <View style={styles.meeting}>
             <MeetingButton variant="tonal" sourceType="appointment" sourceId={entry.id} />

@@ -6,21 +6,22 @@ import OnlineIcon from '@material-symbols/svg-400/rounded/videocam.svg';
 import { View } from 'react-native';
 
 import { isOpen } from '../../../entities/appointments/appointment';
-import { isAttended, type CalendarEntry } from '../../../entities/appointments/calendarEntries';
+import { getEffectiveSeries, isAttended, type CalendarEntry } from '../../../entities/appointments/calendarEntries';
 import { formatDatedPeriod, formatPlace, formatSeries } from '../../../entities/appointments/formatting';
 import { LinkedText } from '../../components/threads/LinkedText';
 import { usePersonName } from '../../hooks/usePerson';
 import { FieldRow } from './FieldRow';
 import { ReminderField } from './ReminderField';
 
-type Props = { entry: CalendarEntry; nowMs: number };
+type Props = { entry: CalendarEntry; entries: CalendarEntry[]; nowMs: number };
 
-export function Fields({ entry, nowMs }: Props) {
+export function Fields({ entry, entries, nowMs }: Props) {
   const organizerName = usePersonName(entry.organizerId);
   const place = formatPlace(entry);
+  const series = getEffectiveSeries(entries, entry);
   return (
     <View>
-      <FieldRow icon={ScheduleIcon} note={entry.series ? formatSeries(entry.series, nowMs) : undefined}>
+      <FieldRow icon={ScheduleIcon} note={series ? formatSeries(series, nowMs) : undefined}>
         {formatDatedPeriod(entry, nowMs)}
       </FieldRow>
       {!!place && <FieldRow icon={entry.location ? LocationIcon : OnlineIcon}>{place}</FieldRow>}

@@ -1,11 +1,11 @@
 import ScheduleIcon from '@material-symbols/svg-400/rounded/schedule.svg';
 
 import type { CalendarEntry } from '../../../entities/appointments/calendarEntries';
+import { getThreadKey } from '../../../entities/appointments/writes';
 import { FailedAppointmentWrite } from '../../components/FailedAppointmentWrite';
 import { NoticeBanner } from '../../components/NoticeBanner';
 import { useAppointmentWrites } from '../../hooks/useAppointments';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { getThreadKey } from '../../../entities/appointments/writes';
 import { bannerStyle } from './bannerStyle';
 
 type Props = { entry: CalendarEntry };
