@@ -1,4 +1,3 @@
-import { fireEvent, screen } from '@testing-library/react-native';
 import { http, HttpResponse } from 'msw';
 
 import type { ManagedUser } from '../../src/entities/account/managedUsers';
@@ -6,10 +5,6 @@ import { buildAccount } from './factories/people';
 import { apiUrl, mockApi } from './mockApi';
 import { renderApp } from './renderApp';
 import type { PhoneOptions } from './testPhone';
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  await fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 /** Answers `method path` with `createResponse`, and returns the list to which each request's JSON body is added. */
 export function recordRequests(

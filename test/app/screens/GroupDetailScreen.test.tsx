@@ -2,13 +2,13 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { http, HttpResponse } from 'msw';
 
 import type { Upserts } from '../../../src/entities/collections';
-import { pressButton } from '../../support/administration';
 import { startChatServer } from '../../support/chatServer';
 import { buildAppointment } from '../../support/factories/appointments';
 import { buildGroup, buildGroupPost } from '../../support/factories/groups';
 import { buildAccount, buildPerson } from '../../support/factories/people';
 import { freezeDate } from '../../support/freezeDate';
 import { apiUrl, mockApi, respondWithError } from '../../support/mockApi';
+import { pressButton } from '../../support/pressButton';
 import { renderApp } from '../../support/renderApp';
 
 const participant = buildAccount();

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { http } from 'msw';
 
-import { pressButton } from '../../support/administration';
+import { pressButton } from '../../support/pressButton';
 import { buildPerson } from '../../support/factories/people';
 import { apiUrl, mockApi, respondWithError } from '../../support/mockApi';
 import { renderApp } from '../../support/renderApp';

@@ -1,10 +1,10 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { http } from 'msw';
 
-import { pressButton } from '../../support/administration';
 import { buildGroup } from '../../support/factories/groups';
 import { buildAccount, buildPerson } from '../../support/factories/people';
 import { apiUrl, mockApi, respondWithError } from '../../support/mockApi';
+import { pressButton } from '../../support/pressButton';
 import { renderApp } from '../../support/renderApp';
 
 type GroupBody = { id: string; memberIds: string[] };
