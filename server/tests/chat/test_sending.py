@@ -4,6 +4,7 @@ from datetime import datetime, timedelta
 import pytest
 from sqlalchemy import update
 
+from skillyard.chat import batching
 from skillyard.core.transaction import begin_write
 from skillyard.models.users import User
 from tests.support.chat import build_message, create_message, start_direct_chat
@@ -165,3 +166,14 @@ async def test_text_message_takes_four_statements(runtime, record_statements, pa
         await create_message(runtime, sender=participant, conversation_id=group_chat_id)
 
     assert len(statements) == 4
+
+
+async def test_server_fault_is_acknowledged_with_status_500(monkeypatch, send_as, participant, direct_chat_id):
+    async def raise_fault(*_, **__):
+        raise RuntimeError
+
+    monkeypatch.setattr(batching, "send_messages", raise_fault)
+
+    acknowledgement = await send_as(participant, build_message(direct_chat_id))
+
+    assert acknowledgement["error"]["status"] == 500
