@@ -65,10 +65,15 @@ export function ThreadList({ thread, fetchPage, renderEntry, emptyState }: Props
     setFirstNewVisibility((visibility) => (isVisible || visibility === 'seen' ? 'seen' : 'above'));
   };
 
+  function scrollToEnd(): void {
+    void list.current?.scrollToEnd({ animated: false });
+  }
+
   if (entries.length === 0) return emptyState;
 
   return (
-    <View style={styles.frame}>
+    // FlashList does not always stay at the end when the keyboard or the composer changes its height.
+    <View onLayout={() => isAtEnd && scrollToEnd()} style={styles.frame}>
       <FlashList
         ref={list}
         data={rows}
@@ -100,13 +105,7 @@ export function ThreadList({ thread, fetchPage, renderEntry, emptyState }: Props
           onPress={() => void scrollToEntry(list.current, firstNewId ?? rows[0]?.id)}
         />
       )}
-      {!isAtEnd && (
-        <JumpButton
-          direction="down"
-          newCount={unreadEntries.length}
-          onPress={() => void list.current?.scrollToEnd({ animated: false })}
-        />
-      )}
+      {!isAtEnd && <JumpButton direction="down" newCount={unreadEntries.length} onPress={scrollToEnd} />}
     </View>
   );
 }
