@@ -58,21 +58,23 @@ test('management by the owner', async ({ openPhone }) => {
 });
 
 test('editing and leaving by another employee', async ({ openPhone }) => {
-  const phone = await openPhone(await signInSeededUser('Tobias Brandt'));
+  const owner = await createUser('employee', 'Ingrid Solberg');
+  const colleague = await createUser('employee', 'Pavel Marek');
+  const groupId = await createGroup(owner, { description: 'First-year welders', members: [colleague] });
+  await createGroupPost(owner, groupId, 'Bring your gloves tomorrow.');
+  const phone = await openPhone(colleague, { link: `groups/${groupId}` });
   const { page } = phone;
-  await openGroupsTab(phone);
-  await page.getByRole('button', { name: /^Electronics 26/ }).click();
   await chooseGroupAction(phone, 'Edit name and description');
   await expect(page.getByRole('heading', { name: 'Edit group' })).toBeVisible();
   await captureScene(phone, 'edit-group');
   await page.getByRole('button', { name: 'Cancel' }).click();
 
   await chooseGroupAction(phone, 'Leave group');
-  await expect(page.getByText('Leave Electronics 26?')).toBeVisible();
+  await expect(page.getByText('Leave Welding 27?')).toBeVisible();
   await captureScene(phone, 'leave');
 
   await page.getByRole('button', { name: 'Cancel' }).click();
-  await openMessageActions(phone, 'Can we use a calculator?');
+  await openMessageActions(phone, 'Bring your gloves tomorrow.');
   await expect(page.getByRole('button', { name: 'Delete post' })).toBeVisible();
   await captureScene(phone, 'post-actions');
 });
