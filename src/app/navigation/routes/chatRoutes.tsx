@@ -23,7 +23,7 @@ export const chatLinkPaths = { Conversation: 'conversations/:conversationId' };
 
 export const chatRoutes = (
   <Stack.Group>
-    <Stack.Screen name="Conversation" component={ConversationScreen} getId={({ params }) => params.conversationId} />
+    <Stack.Screen name="Conversation" component={ConversationScreen} />
     <Stack.Screen name="ChatSettings" component={ChatSettingsScreen} />
     <Stack.Screen name="NewChat" component={NewChatScreen} />
     <Stack.Screen name="NewGroupChat" component={NewGroupChatScreen} />

@@ -17,7 +17,7 @@ export const groupLinkPaths = { GroupDetail: 'groups/:groupId' };
 
 export const groupRoutes = (
   <Stack.Group>
-    <Stack.Screen name="GroupDetail" component={GroupDetailScreen} getId={({ params }) => params.groupId} />
+    <Stack.Screen name="GroupDetail" component={GroupDetailScreen} />
     <Stack.Screen name="EditGroup" component={EditGroupScreen} />
     <Stack.Screen name="NewGroup" component={NewGroupScreen} />
   </Stack.Group>

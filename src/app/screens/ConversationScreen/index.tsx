@@ -32,7 +32,7 @@ export function ConversationScreen({ route, navigation }: ScreenProps<'Conversat
         onOpenSettings={() => navigation.navigate('ChatSettings', { conversationId })}
       />
       <ConnectedOfflineBanner />
-      <ThreadFrame>
+      <ThreadFrame key={conversationId}>
         <MessageList chat={chat} onOpenActions={setSelectedEntry} />
         {chat.isGroupChat || chat.partner?.active ? (
           <Composer

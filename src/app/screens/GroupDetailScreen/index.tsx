@@ -7,5 +7,5 @@ export function GroupDetailScreen({ route, navigation }: ScreenProps<'GroupDetai
   const group = useEntity('groups', route.params.groupId);
   const hasSynced = useHasSynced();
   if (!group || !hasSynced) return <MissingThreadScreen noun="group" onBack={navigation.goBack} />;
-  return <GroupDetail group={group} />;
+  return <GroupDetail key={group.id} group={group} />;
 }
