@@ -73,6 +73,13 @@ test('an invitee cannot edit, cancel or duplicate', async () => {
   expect(screen.queryAllByRole('button', { name: /^(Edit|Cancel appointment|Duplicate)$/ })).toEqual([]);
 });
 
+test('an organiser who is no longer an employee can cancel but not edit', async () => {
+  await renderDetail({ organizerId: account.id, invitations: [] });
+
+  expect(screen.getByRole('button', { name: 'Cancel appointment' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Edit' })).toBeNull();
+});
+
 test('a cancelled appointment offers no response and no meeting', async () => {
   await renderDetail({ status: 'cancelled' });
 
