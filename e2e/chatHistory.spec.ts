@@ -1,7 +1,14 @@
 import type { Route } from '@playwright/test';
 
 import { getData } from './support/api';
-import { buildNumberedTexts, getBubble, getComposer, sendMessages, startDirectChat, writeMessage } from './support/chat';
+import {
+  buildNumberedTexts,
+  getBubble,
+  getComposer,
+  sendMessages,
+  startDirectChat,
+  writeMessage,
+} from './support/chat';
 import { expect, test } from './support/fixtures';
 import type { Phone } from './support/Phone';
 import { apiUrl } from './support/settings';
