@@ -8,7 +8,7 @@ import type { TestUser } from './users';
 
 type ImageFormat = 'JPEG' | 'PNG' | 'HEIF' | 'GIF';
 
-export type TestFile = { name: string; mimeType: string; buffer: Buffer };
+type TestFile = { name: string; mimeType: string; buffer: Buffer };
 
 const ENCODE_GRADIENT = `
 import sys

@@ -9,7 +9,7 @@ import type { TestPhone } from './testPhone';
 /** The connection breaks before or after the server stores the message, or the server refuses it. */
 export type SendFault = 'lostRequest' | 'lostAcknowledgement' | 'refusal';
 
-export type ChatServer = {
+type ChatServer = {
   /** What the phone has sent, in the order in which it was stored. */
   messages: Message[];
   markers: Map<string, ReadMarker>;

@@ -8,7 +8,7 @@ const FILE_HEADERS: Record<string, string> = {
   webp: 'RIFF\0\0\0\0WEBP',
 };
 
-export const PICKED_PHOTO = { uri: 'file:///picked.jpg', width: 1600, height: 1200 };
+const PICKED_PHOTO = { uri: 'file:///picked.jpg', width: 1600, height: 1200 };
 
 /**
  * The picker returns `PICKED_PHOTO`, a file's content matches the extension in its URI, and every upload succeeds.

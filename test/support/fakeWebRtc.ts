@@ -1,5 +1,5 @@
 /** Records how the room page uses a connection. The end-to-end tests cover the browser's real one. */
-export class FakePeerConnection {
+class FakePeerConnection {
   connectionState: RTCPeerConnectionState = 'new';
   localDescription: { toJSON(): RTCSessionDescriptionInit } | null = null;
   remoteDescription: RTCSessionDescriptionInit | null = null;

@@ -9,7 +9,7 @@ import { useEntity } from '../hooks/useCache';
 
 const DRAFTS_KEY = ['postDrafts'];
 
-export type PostResult = { post: Post | undefined; error: Error | null; isFetching: boolean; refetch: () => void };
+type PostResult = { post: Post | undefined; error: Error | null; isFetching: boolean; refetch: () => void };
 
 function getPostKey(postId: string): string[] {
   return ['post', postId];

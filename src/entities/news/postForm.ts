@@ -16,7 +16,7 @@ export type PostForm = Pick<Post, 'id' | 'type' | 'title' | 'body' | 'menuDays' 
 };
 
 export const MAX_POST_IMAGE_COUNT = 10;
-export const DEFAULT_MENU_TITLE = 'Canteen menu';
+const DEFAULT_MENU_TITLE = 'Canteen menu';
 
 export const menuDaySchema = Joi.string()
   .trim()
@@ -37,7 +37,7 @@ export const postFormSchema = Joi.object({
   menuDays: Joi.when('type', { is: 'menu', then: Joi.array().items(menuDaySchema) }),
 });
 
-export function padMenuDays(menuDays: readonly string[]): string[] {
+function padMenuDays(menuDays: readonly string[]): string[] {
   return Array.from({ length: MENU_DAY_COUNT }, (_, index) => menuDays[index] ?? '');
 }
 

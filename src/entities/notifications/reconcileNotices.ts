@@ -3,7 +3,7 @@ import type { Notice } from './notice';
 /** The listed notices that have been handled, by id. `isSummarized` marks those that the summary stands for. */
 export type NoticeLog = Record<string, { contentKey: string; isSummarized?: boolean }>;
 
-export type NoticePlan = { cancelIds: string[]; display: Notice[]; log: NoticeLog };
+type NoticePlan = { cancelIds: string[]; display: Notice[]; log: NoticeLog };
 
 const SUMMARY_ID = 'summary';
 const MAX_ALERT_COUNT = 4;

@@ -5,7 +5,7 @@ import type { Reminder } from './reminders';
 /** The reminders handed to the operating system, by notice id. `contentKey` is null once the notice is withdrawn. */
 export type ReminderLog = Record<string, { timestamp: number; contentKey: string | null }>;
 
-export type ReminderState = {
+type ReminderState = {
   reminders: Reminder[];
   /** The triggers that have not fired, read before `now`. */
   pendingTriggers: Trigger[];
@@ -19,7 +19,7 @@ export type ReminderState = {
 };
 
 /** To be applied in this order. */
-export type ReminderPlan = { cancelIds: string[]; display: Notice[]; schedule: Trigger[]; log: ReminderLog };
+type ReminderPlan = { cancelIds: string[]; display: Notice[]; schedule: Trigger[]; log: ReminderLog };
 
 /** A trigger nearer than this could be in the past, and so be rejected, when it reaches the native module. */
 const SCHEDULING_MARGIN_MS = 1000;

@@ -1,7 +1,7 @@
 import { tokenize } from 'linkifyjs';
 
 /** A run of text. `url` is set when the run is a link. */
-export type TextSegment = { text: string; url?: string };
+type TextSegment = { text: string; url?: string };
 
 /** Other schemes could make the phone open a local file or another app. */
 const ALLOWED_URL = /^(https?|mailto):/i;

@@ -24,7 +24,7 @@ export type Thread = ReadMarker & {
 };
 
 /** `items` and the writes may include those of other threads. */
-export type ThreadSource = {
+type ThreadSource = {
   id: string;
   firstSequence: number | null;
   items: ReadonlyMap<string, ThreadItem>;

@@ -7,7 +7,7 @@ import { prepareImage } from './prepareImage';
 export type ImageSource = 'library' | 'camera';
 
 /** `errorCode` says why a file was left out of `images`. */
-export type PickResult = { images: LocalImage[]; errorCode?: ImageErrorCode };
+type PickResult = { images: LocalImage[]; errorCode?: ImageErrorCode };
 
 function getErrorCode(error: unknown): ImageErrorCode {
   return error instanceof ImageError ? error.code : 'picker_failed';

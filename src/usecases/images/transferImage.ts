@@ -4,7 +4,7 @@ import type { LocalImage } from '../../entities/images/attachments';
 import type { Session } from '../session/session';
 
 /** Progress reaches 1 when the last bytes enter the socket's buffer, which a weak connection drains slowly. */
-export const RESPONSE_TIMEOUT_MS = 60_000;
+const RESPONSE_TIMEOUT_MS = 60_000;
 
 type Options = { controller: AbortController; onProgress(progress: number): void };
 

@@ -25,11 +25,6 @@ async def load_images(
     return {image.id: build_image_schema(settings, image=image, session_id=session_id) for image in images}
 
 
-async def list_user_images(transaction: Transaction, *, user_id: UUID) -> list[Image]:
-    statement = select(Image).where(Image.owner_id == user_id).order_by(Image.created_at, Image.id)
-    return list(await transaction.session.scalars(statement))
-
-
 def build_image_schema(settings: Settings, *, image: Image, session_id: UUID) -> ImageSchema:
     build_url = partial(build_image_url, settings, image_id=image.id, session_id=session_id)
     return ImageSchema(
