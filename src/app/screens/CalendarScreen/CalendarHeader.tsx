@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { getDateParts, type DayKey } from '../../../entities/dates';
@@ -29,7 +29,7 @@ type Props = {
 const FIXED_WIDTH = 264;
 const LETTER_WIDTH = 14;
 
-export function CalendarHeader({ month, view, onSelectMonth, onChangeView }: Props) {
+export const CalendarHeader = memo(function CalendarHeader({ month, view, onSelectMonth, onChangeView }: Props) {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { year, monthName, shortMonthName } = getDateParts(month);
   const hasRoomForFullName =
@@ -62,7 +62,7 @@ export function CalendarHeader({ month, view, onSelectMonth, onChangeView }: Pro
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: {

@@ -1,17 +1,12 @@
-import type { ReactNode } from 'react';
+import { useLayoutEffect, type ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
-import Animated, {
-  Easing,
-  interpolate,
-  useAnimatedStyle,
-  useSharedValue,
-  withSequence,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { Easing, interpolate, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 type Props = {
+  /** Identifies the content. `onSwipe` must change it. */
+  pageKey: string;
   /** `step` is 1 for a swipe to the left, which moves forward in time, and -1 for a swipe to the right. */
   onSwipe: (step: number) => void;
   style?: StyleProp<ViewStyle>;
@@ -23,12 +18,23 @@ const SWIPE_DISTANCE = 56;
 const SWIPE_VELOCITY = 500;
 /** The content has faded out completely at this offset. */
 const FADE_DISTANCE = 160;
-const EXIT_MS = 90;
-const ENTER_MS = 200;
+const ENTER_DISTANCE = FADE_DISTANCE / 2;
+const EXIT_TIMING = { duration: 90 };
+const ENTER_TIMING = { duration: 200, easing: Easing.out(Easing.cubic) };
 
 /** Follows a horizontal drag, fades its content out to that side, and fades the new content in from the other. */
-export function SwipeArea({ onSwipe, style, children }: Props) {
+export function SwipeArea({ pageKey, onSwipe, style, children }: Props) {
   const offset = useSharedValue(0);
+  /** The step of a swipe whose content has not been rendered yet, otherwise 0. */
+  const pendingStep = useSharedValue(0);
+
+  useLayoutEffect(() => {
+    const step = pendingStep.get();
+    if (step === 0) return;
+    pendingStep.set(0);
+    offset.set(step * ENTER_DISTANCE);
+    offset.set(withTiming(0, ENTER_TIMING));
+  }, [pageKey, offset, pendingStep]);
 
   const gesture = usePanGesture({
     activeOffsetX: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
@@ -39,20 +45,14 @@ export function SwipeArea({ onSwipe, style, children }: Props) {
     },
     onDeactivate: ({ translationX, velocityX, canceled }) => {
       'worklet';
-      const settle = withTiming(0, { duration: ENTER_MS, easing: Easing.out(Easing.cubic) });
       if (canceled || (Math.abs(translationX) < SWIPE_DISTANCE && Math.abs(velocityX) < SWIPE_VELOCITY)) {
-        offset.set(settle);
+        offset.set(withTiming(0, ENTER_TIMING));
         return;
       }
       const step = translationX < 0 ? 1 : -1;
+      pendingStep.set(step);
+      offset.set(withTiming(-step * FADE_DISTANCE, EXIT_TIMING));
       scheduleOnRN(onSwipe, step);
-      offset.set(
-        withSequence(
-          withTiming(-step * FADE_DISTANCE, { duration: EXIT_MS }),
-          withTiming(step * FADE_DISTANCE, { duration: 0 }),
-          settle,
-        ),
-      );
     },
   });
   const slideStyle = useAnimatedStyle(() => ({

@@ -2,7 +2,7 @@ import { useNavigation, type RouteProp } from '@react-navigation/native';
 import { useCallback, useEffect, useEffectEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getMonthStart, getWeekStart, toDayKey } from '../../../entities/dates';
+import { getMonthStart, getWeekStart, toDayKey, type DayKey } from '../../../entities/dates';
 import { isEmployee } from '../../../entities/people';
 import { ConnectedOfflineBanner } from '../../components/ConnectedOfflineBanner';
 import { ErrorState } from '../../components/ErrorState';
@@ -19,6 +19,7 @@ import type { TabParams } from '../../navigation/types';
 import { CalendarHeader } from './CalendarHeader';
 import { FailedWrites } from './FailedWrites';
 import { MonthView } from './MonthView';
+import { RetainedView } from './RetainedView';
 import { TodayButton } from './TodayButton';
 import { useDaySelection } from './useDaySelection';
 import { WeekView } from './WeekView';
@@ -47,6 +48,18 @@ export function CalendarScreen({ route }: Props) {
     (appointmentId: string) => navigation.navigate('AppointmentDetail', { appointmentId }),
     [navigation],
   );
+  const openDay = useCallback(
+    (day: DayKey) => {
+      selectDay(day);
+      setView('month');
+    },
+    [selectDay, setView],
+  );
+  const openEditorAt = useCallback(
+    (start: Date) => navigation.navigate('AppointmentEditor', { start: start.toISOString() }),
+    [navigation],
+  );
+  const selectToday = useCallback(() => selectDay(today), [selectDay, today]);
   const viewProps = { entries, selection, nowMs, isLoading, onOpenAppointment: openAppointment };
 
   function renderView() {
@@ -60,18 +73,15 @@ export function CalendarScreen({ route }: Props) {
         />
       );
     }
-    if (view === 'month') return <MonthView {...viewProps} />;
     return (
-      <WeekView
-        {...viewProps}
-        onOpenDay={(day) => {
-          selectDay(day);
-          setView('month');
-        }}
-        onCreate={
-          canCreate ? (start) => navigation.navigate('AppointmentEditor', { start: start.toISOString() }) : undefined
-        }
-      />
+      <>
+        <RetainedView visible={view === 'month'}>
+          <MonthView {...viewProps} />
+        </RetainedView>
+        <RetainedView visible={view === 'week'}>
+          <WeekView {...viewProps} onOpenDay={openDay} onCreate={canCreate ? openEditorAt : undefined} />
+        </RetainedView>
+      </>
     );
   }
 
@@ -87,7 +97,7 @@ export function CalendarScreen({ route }: Props) {
       <FailedWrites />
       <View style={styles.content}>
         {renderView()}
-        {!isTodayShown && <TodayButton onPress={() => selectDay(today)} />}
+        {!isTodayShown && <TodayButton onPress={selectToday} />}
         {canCreate && (
           <FloatingButton
             label="New appointment"

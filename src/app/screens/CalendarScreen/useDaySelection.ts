@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 
 import { getMonthStart, getWeekStart, type DayKey } from '../../../entities/dates';
 
@@ -8,19 +8,29 @@ export type DaySelection = {
   selectDay: (day: DayKey) => void;
   /** Selects today if it is in that week, otherwise the Monday. */
   selectWeek: (weekStart: DayKey) => void;
-  /** Selects today if it is in that month, otherwise the first day. */
+  /** Selects the month's default day. */
   selectMonth: (monthStart: DayKey) => void;
 };
+
+/** Returns today if it is in that month, otherwise the first day. */
+export function getDefaultDayOfMonth(monthStart: DayKey, today: DayKey): DayKey {
+  return monthStart === getMonthStart(today) ? today : monthStart;
+}
 
 /** A selection of today is stored as null, so that it follows the date at midnight. */
 export function useDaySelection(today: DayKey): DaySelection {
   const [otherDay, setOtherDay] = useState<DayKey | null>(null);
   const selectDay = useCallback((day: DayKey) => setOtherDay(day === today ? null : day), [today]);
-  return {
-    today,
-    selectedDay: otherDay ?? today,
-    selectDay,
-    selectWeek: (weekStart) => setOtherDay(weekStart === getWeekStart(today) ? null : weekStart),
-    selectMonth: (monthStart) => setOtherDay(monthStart === getMonthStart(today) ? null : monthStart),
-  };
+  const selectWeek = useCallback(
+    (weekStart: DayKey) => selectDay(weekStart === getWeekStart(today) ? today : weekStart),
+    [selectDay, today],
+  );
+  const selectMonth = useCallback(
+    (monthStart: DayKey) => selectDay(getDefaultDayOfMonth(monthStart, today)),
+    [selectDay, today],
+  );
+  return useMemo(
+    () => ({ today, selectedDay: otherDay ?? today, selectDay, selectWeek, selectMonth }),
+    [today, otherDay, selectDay, selectWeek, selectMonth],
+  );
 }

@@ -6,7 +6,6 @@ import { listStatusLabels, type StatusLabel } from '../../../../entities/appoint
 import { formatTime, getDayBounds, type DayKey } from '../../../../entities/dates';
 import { getPersonName } from '../../../../entities/people';
 import { abbreviateName } from '../../../../entities/text';
-import { AvatarStack } from '../../../components/AvatarStack';
 import { Tag } from '../../../components/Tag';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
@@ -16,10 +15,9 @@ import { radius, SCREEN_PADDING, spacing } from '../../../styles/metrics';
 import { useTheme } from '../../../styles/theme';
 import type { Tone } from '../../../styles/tones';
 import { describeEntry } from '../describeEntry';
+import { InviteeAvatars } from './InviteeAvatars';
 
 type Props = { entry: CalendarEntry; day: DayKey; nowMs: number; onOpen: (appointmentId: string) => void };
-
-const AVATAR_COUNT = 2;
 
 const STATUS_TONES: Record<StatusLabel, Tone> = {
   'Not sent': 'danger',
@@ -49,11 +47,6 @@ export function AppointmentRow({ entry, day, nowMs, onOpen }: Props) {
   const [firstTimeLine, secondTimeLine] = formatTimeColumn(entry, day);
   const organizerName = getPersonName(people, entry.organizerId);
   const isOrganizerKnown = people.has(entry.organizerId ?? '');
-  const invitees = entry.invitations.slice(0, AVATAR_COUNT).map(({ userId }) => ({
-    id: userId,
-    name: getPersonName(people, userId),
-    photoUrl: people.get(userId)?.photoUrl,
-  }));
 
   return (
     <Touchable
@@ -97,7 +90,11 @@ export function AppointmentRow({ entry, day, nowMs, onOpen }: Props) {
               .filter(Boolean)
               .join(' · ')}
           </Text>
-          <AvatarStack people={invitees} totalCount={entry.invitations.length} />
+          <InviteeAvatars
+            firstUserId={entry.invitations[0]?.userId}
+            secondUserId={entry.invitations[1]?.userId}
+            totalCount={entry.invitations.length}
+          />
         </View>
       </View>
     </Touchable>

@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { findNextEntry, listEntriesOnDay, type CalendarEntry } from '../../../../entities/appointments/calendarEntries';
 import {
@@ -10,7 +10,9 @@ import {
 } from '../../../../entities/dates';
 import { EmptyState } from '../../../components/EmptyState';
 import { Text } from '../../../components/Text';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { SCREEN_PADDING, spacing } from '../../../styles/metrics';
+import { useIsShortScreen } from '../useIsShortScreen';
 import { AppointmentRow } from './AppointmentRow';
 
 type Props = {
@@ -31,8 +33,6 @@ function describeFreeDay(entries: CalendarEntry[], day: DayKey, nowMs: number): 
 }
 
 export function DayList({ entries, day, nowMs, onOpenAppointment }: Props) {
-  const { height, fontScale } = useWindowDimensions();
-  const hasRoomForIllustration = height / fontScale >= MIN_HEIGHT_FOR_ILLUSTRATION;
   const dayEntries = listEntriesOnDay(entries, day);
   return (
     <>
@@ -43,18 +43,30 @@ export function DayList({ entries, day, nowMs, onOpenAppointment }: Props) {
       {dayEntries.map((entry, index) => (
         <AppointmentRow key={index} entry={entry} day={day} nowMs={nowMs} onOpen={onOpenAppointment} />
       ))}
-      {dayEntries.length === 0 && (
-        <EmptyState
-          inline
-          illustration={hasRoomForIllustration ? 'calendar' : undefined}
-          title="No appointments"
-          message={describeFreeDay(entries, day, nowMs)}
-        />
-      )}
+      {dayEntries.length === 0 && <EmptyDayNotice message={describeFreeDay(entries, day, nowMs)} />}
     </>
+  );
+}
+
+function EmptyDayNotice({ message }: { message: string }) {
+  const { height, fontScale } = useWindowDimensions();
+  const isShortScreen = useIsShortScreen();
+  const isLargeText = useIsLargeText();
+  const hasRoomForIllustration = height / fontScale >= MIN_HEIGHT_FOR_ILLUSTRATION;
+  return (
+    <View style={[styles.notice, isShortScreen && !isLargeText && styles.betweenFloatingButtons]}>
+      <EmptyState
+        inline
+        illustration={hasRoomForIllustration ? 'calendar' : undefined}
+        title="No appointments"
+        message={message}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   heading: { paddingHorizontal: SCREEN_PADDING, paddingTop: 14, paddingBottom: spacing.xs },
+  notice: { flexGrow: 1 },
+  betweenFloatingButtons: { paddingHorizontal: 48 },
 });

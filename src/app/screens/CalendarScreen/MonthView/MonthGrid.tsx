@@ -1,40 +1,28 @@
-import { useCallback, useMemo } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Calendar, type DateData } from 'react-native-calendars';
+import { Calendar } from 'react-native-calendars';
 
-import type { CalendarEntry } from '../../../../entities/appointments/calendarEntries';
 import type { DayKey } from '../../../../entities/dates';
 import { Text } from '../../../components/Text';
 import { calendarTheme } from '../../../styles/libraryThemes';
 import { spacing } from '../../../styles/metrics';
 import { MAX_COMPACT_FONT_SCALE } from '../../../styles/typography';
-import { DayCell, DayCellContext } from './DayCell';
+import { DayCell, DayCellContext, type DayCellContextValue } from './DayCell';
 
-type Props = {
-  entries: CalendarEntry[];
-  month: DayKey;
-  selectedDay: DayKey;
-  today: DayKey;
-  onSelectDay: (day: DayKey) => void;
-};
+type Props = DayCellContextValue & { month: DayKey };
 
 const WEEKDAY_INITIALS = ['M', 'T', 'W', 'T', 'F', 'S', 'S'];
 const MONDAY = 1;
 
-export function MonthGrid({ entries, month, selectedDay, today, onSelectDay }: Props) {
-  const cellContext = useMemo(() => ({ entries, today }), [entries, today]);
-  // `dateString` is the tapped day in every time zone; `timestamp` is midnight UTC.
-  const selectDate = useCallback((date: DateData) => onSelectDay(date.dateString), [onSelectDay]);
+const MemoizedCalendar = memo(Calendar);
 
+/** The library reads `month` once, so another month needs another `key`. */
+export const MonthGrid = memo(function MonthGrid({ month, ...cellContext }: Props) {
   return (
     <DayCellContext value={cellContext}>
-      <Calendar
-        // Despite its name, the library follows changes of this prop.
-        initialDate={month}
+      <MemoizedCalendar
+        current={month}
         firstDay={MONDAY}
-        disableMonthChange
-        markedDates={{ [selectedDay]: { selected: true } }}
-        onDayPress={selectDate}
         customHeader={WeekdayRow}
         dayComponent={DayCell}
         theme={calendarTheme}
@@ -42,7 +30,7 @@ export function MonthGrid({ entries, month, selectedDay, today, onSelectDay }: P
       />
     </DayCellContext>
   );
-}
+});
 
 function WeekdayRow() {
   return (
