@@ -6,6 +6,7 @@ import { NotificationBell } from '../../components/NotificationBell';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useCompactFontScale } from '../../hooks/useCompactFontScale';
 import { MIN_TOUCH_TARGET, radius, spacing } from '../../styles/metrics';
 import { MAX_COMPACT_FONT_SCALE } from '../../styles/typography';
@@ -32,6 +33,7 @@ const LETTER_WIDTH = 14;
 export const CalendarHeader = memo(function CalendarHeader({ month, view, onSelectMonth, onChangeView }: Props) {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { year, monthName, shortMonthName } = getDateParts(month);
+  useAnnouncement(`${monthName} ${year}`);
   const hasRoomForFullName =
     useWindowDimensions().width / useCompactFontScale() >= FIXED_WIDTH + monthName.length * LETTER_WIDTH;
 

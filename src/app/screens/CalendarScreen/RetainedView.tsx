@@ -1,4 +1,7 @@
-import { Activity, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Page } from './Page';
 
 type Props = { visible: boolean; children: ReactNode };
 
@@ -6,6 +9,11 @@ type Props = { visible: boolean; children: ReactNode };
 export function RetainedView({ visible, children }: Props) {
   const [hasBeenVisible, setHasBeenVisible] = useState(visible);
   if (visible && !hasBeenVisible) setHasBeenVisible(true);
+  if (!hasBeenVisible) return null;
 
-  return hasBeenVisible && <Activity mode={visible ? 'visible' : 'hidden'}>{children}</Activity>;
+  return (
+    <Page visible={visible} style={StyleSheet.absoluteFill}>
+      {children}
+    </Page>
+  );
 }

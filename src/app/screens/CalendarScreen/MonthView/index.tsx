@@ -2,10 +2,9 @@ import { memo } from 'react';
 import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
 
 import { findCurrentOrNextEntry } from '../../../../entities/appointments/calendarEntries';
-import { addDays, addMonths, getDateParts, getMonthStart } from '../../../../entities/dates';
+import { addDays, addMonths, getMonthStart } from '../../../../entities/dates';
 import { Divider } from '../../../components/Divider';
 import { FLOATING_BUTTON_CLEARANCE } from '../../../components/FloatingButton';
-import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
 import { AdjacentPages } from '../AdjacentPages';
 import { SwipeArea } from '../SwipeArea';
@@ -26,8 +25,6 @@ export const MonthView = memo(function MonthView({
   const refreshProps = usePullToRefresh();
   const { today, selectedDay, selectDay, selectMonth } = selection;
   const month = getMonthStart(selectedDay);
-  const { monthName, year } = getDateParts(month);
-  useAnnouncement(`${monthName} ${year}`);
   const nextEntry = selectedDay === today ? findCurrentOrNextEntry(entries, nowMs) : undefined;
 
   return (

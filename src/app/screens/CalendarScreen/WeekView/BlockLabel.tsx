@@ -17,6 +17,8 @@ const MIN_HORIZONTAL_WIDTH = 38;
 const MAX_PLACE_LINE_COUNT = 2;
 /** Larger text would break ordinary words in a day's column. The day list shows the same entries at full size. */
 const MAX_FONT_SCALE = 1.15;
+/** The statuses that a block's colour, outline or strike-through does not show. */
+const TEXT_ONLY_STATUSES: StatusLabel[] = ['Not sent', 'Pending', 'Changed'];
 
 /** Fills a block of the given size with as much of title, place and status as fits in whole lines. */
 export function BlockLabel({ entry, statusLabel, width, height }: Props) {
@@ -28,6 +30,7 @@ export function BlockLabel({ entry, statusLabel, width, height }: Props) {
 
   const place = isAttended(entry) ? formatPlace(entry) : undefined;
   const statusLineCount = statusLabel && lineCount >= 2 ? 1 : 0;
+  const hasStatusPrefix = statusLabel && statusLineCount === 0 && TEXT_ONLY_STATUSES.includes(statusLabel);
   // A rotated title is cut off instead of wrapped, because its lines would be read from right to left.
   const minTitleLineCount = isRotated ? 1 : 2;
   const spareLineCount = Math.max(0, lineCount - statusLineCount - minTitleLineCount);
@@ -47,7 +50,7 @@ export function BlockLabel({ entry, statusLabel, width, height }: Props) {
         numberOfLines={isRotated ? 1 : lineCount - statusLineCount - placeLineCount}
         style={[styles.title, entry.status === 'cancelled' && styles.cancelled]}
       >
-        {entry.title}
+        {hasStatusPrefix ? `${statusLabel}: ${entry.title}` : entry.title}
       </Text>
       {placeLineCount > 0 && (
         <Text {...textProps} variant="micro" weight="regular" numberOfLines={placeLineCount}>

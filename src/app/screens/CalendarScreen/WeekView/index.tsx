@@ -16,6 +16,7 @@ export const WeekView = memo(function WeekView({ selection, ...pageProps }: Week
     <SwipeArea pageKey={weekStart} onSwipe={(step) => selectWeek(getPageStart(step))} style={styles.week}>
       <AdjacentPages
         getPageStart={getPageStart}
+        pageStyle={StyleSheet.absoluteFill}
         renderPage={(pageStart) => <WeekPage {...pageProps} weekStart={pageStart} today={today} />}
       />
     </SwipeArea>
