@@ -68,5 +68,5 @@ function EmptyDayNotice({ message }: { message: string }) {
 const styles = StyleSheet.create({
   heading: { paddingHorizontal: SCREEN_PADDING, paddingTop: 14, paddingBottom: spacing.xs },
   notice: { flexGrow: 1 },
-  betweenFloatingButtons: { paddingHorizontal: 48 },
+  betweenFloatingButtons: { paddingHorizontal: 56 },
 });
