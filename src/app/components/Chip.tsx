@@ -74,6 +74,7 @@ const styles = StyleSheet.create({
     gap: 6,
     paddingLeft: spacing.md,
     paddingRight: spacing.md,
+    paddingVertical: spacing.xs,
     borderRadius: radius.pill,
   },
   avatarChip: { paddingLeft: 5 },

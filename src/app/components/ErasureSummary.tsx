@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { isEmployee, type Role } from '../../entities/people';
 import type { ColorName } from '../styles/colors';
 import { spacing } from '../styles/metrics';
+import { FirstLineSlot } from './FirstLineSlot';
 import { Icon, type IconSource } from './Icon';
 import { Text } from './Text';
 
@@ -39,7 +40,9 @@ export function ErasureSummary({ role }: Props) {
   const consequences = isEmployee(role) ? [REMOVED, HANDED_OVER, KEPT] : [REMOVED, KEPT];
   return consequences.map(({ icon, color, title, description }) => (
     <View key={title} style={styles.row}>
-      <Icon source={icon} size={22} color={color} />
+      <FirstLineSlot variant="bodyStrong">
+        <Icon source={icon} size={22} color={color} />
+      </FirstLineSlot>
       <View style={styles.texts}>
         <Text variant="bodyStrong">{title}</Text>
         <Text variant="secondary" color="textSecondary">

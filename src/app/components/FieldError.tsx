@@ -2,6 +2,7 @@ import ErrorIcon from '@material-symbols/svg-400/rounded/error.svg';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { FirstLineSlot } from './FirstLineSlot';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -15,7 +16,9 @@ export function FieldError({ message, style }: Props) {
   }
   return (
     <View style={[styles.row, style]}>
-      <Icon source={ErrorIcon} size={19} color="danger" />
+      <FirstLineSlot variant="secondary">
+        <Icon source={ErrorIcon} size={19} color="danger" />
+      </FirstLineSlot>
       <Text role="alert" variant="secondary" color="danger" style={styles.message}>
         {message}
       </Text>

@@ -31,14 +31,11 @@ export function IconButton({
 }: Props) {
   const styles = useStyles();
   return (
-    <Touchable
-      aria-label={label}
-      disabled={disabled}
-      onPress={() => onPress()}
-      style={[styles.button, disabled && styles.disabled]}
-    >
+    <Touchable aria-label={label} disabled={disabled} onPress={() => onPress()} style={styles.button}>
       <View style={[styles.disc, variant !== 'plain' && styles[variant]]}>
-        <Icon source={icon} size={size} color={color} />
+        <View style={disabled && styles.disabled}>
+          <Icon source={icon} size={size} color={color} />
+        </View>
       </View>
       {hasUnreadDot && <View style={styles.dot} />}
     </Touchable>

@@ -9,6 +9,7 @@ import { useIsLargeText } from '../hooks/useIsLargeText';
 import { radius, spacing } from '../styles/metrics';
 import { useTheme } from '../styles/theme';
 import { toneColors, type Tone } from '../styles/tones';
+import { FirstLineSlot } from './FirstLineSlot';
 import { Icon, type IconSource } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -59,7 +60,9 @@ export function NoticeBanner({
 
   return (
     <View role={isAlert ? 'alert' : undefined} style={[styles.banner, { backgroundColor: colors[background] }, style]}>
-      <Icon source={icon} size={20} color={foreground} />
+      <FirstLineSlot variant="secondary">
+        <Icon source={icon} size={20} color={foreground} />
+      </FirstLineSlot>
       <View style={styles.texts}>
         <View style={styles.firstLine}>
           <Text variant="secondary" weight={title ? 'semibold' : 'regular'} color={foreground} style={styles.firstText}>

@@ -26,6 +26,9 @@ export type TextVariant = keyof typeof textStyles;
 /** Upper bound of the system text scale in bars and grids, whose width cannot grow. Content is not bounded. */
 export const MAX_COMPACT_FONT_SCALE = 1.3;
 
+/** Upper bound of the system text scale for a `title` that does not scroll. It stays larger than `body` at 200%. */
+export const MAX_TITLE_FONT_SCALE = 1.6;
+
 /** Type for the initials in an avatar whose diameter is `avatarSize`. */
 export function getInitialsStyle(avatarSize: number): TextStyle {
   return {

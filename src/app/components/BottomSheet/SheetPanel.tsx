@@ -8,7 +8,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { radius, SCREEN_PADDING, spacing } from '../../styles/metrics';
 import { createThemedStyles } from '../../styles/theme';
-import { MAX_COMPACT_FONT_SCALE } from '../../styles/typography';
+import { MAX_TITLE_FONT_SCALE } from '../../styles/typography';
 import { Text } from '../Text';
 
 type Props = {
@@ -66,7 +66,7 @@ export function SheetPanel({ title, fullHeight, progress, onClose, children }: P
             <View collapsable={false} style={styles.header}>
               <View style={styles.handle} />
               {!!title && (
-                <Text role="heading" variant="title" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} numberOfLines={3}>
+                <Text role="heading" variant="title" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE} numberOfLines={3}>
                   {title}
                 </Text>
               )}

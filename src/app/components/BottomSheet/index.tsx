@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { SCREEN_PADDING, spacing } from '../../styles/metrics';
 import { SurfaceContext } from '../../styles/surface';
+import { Divider } from '../Divider';
 import { SheetPanel } from './SheetPanel';
 import { useSheetTransition } from './useSheetTransition';
 
@@ -60,6 +61,7 @@ export function BottomSheet(props: Props) {
                 {children}
               </ScrollView>
             )}
+            {!!footer && fullHeight && <Divider />}
             {!!footer && <View style={styles.footer}>{footer}</View>}
           </SheetPanel>
         </SurfaceContext>

@@ -6,6 +6,7 @@ import { useNow } from '../../hooks/useNow';
 import { radius, spacing } from '../../styles/metrics';
 import { createThemedStyles } from '../../styles/theme';
 import { Text } from '../Text';
+import { DishList } from './DishList';
 
 type Props = { week: IsoWeek; dayTexts: readonly string[] };
 
@@ -24,7 +25,7 @@ export function MenuDayList({ week, dayTexts }: Props) {
               {isToday && 'Today · '}
               {formatLongDate(day, now)}
             </Text>
-            <Text selectable>{text}</Text>
+            <DishList text={text} />
           </View>
         ) : null;
       })}

@@ -4,6 +4,7 @@ import { formatCount } from '../../../entities/text';
 import { MAX_TEXT_LENGTH } from '../../../entities/threads/entries';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { SCREEN_PADDING, spacing } from '../../styles/metrics';
+import { MAX_COMPACT_FONT_SCALE } from '../../styles/typography';
 import { Text } from '../Text';
 
 type Props = { characterCount: number };
@@ -18,7 +19,13 @@ export function LengthNotice({ characterCount }: Props) {
   if (remainingCount > WARNING_MARGIN) return null;
 
   return (
-    <Text variant="label" color={isTooLong ? 'danger' : 'textSecondary'} align="right" style={styles.notice}>
+    <Text
+      variant="label"
+      color={isTooLong ? 'danger' : 'textSecondary'}
+      align="right"
+      maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      style={styles.notice}
+    >
       {isTooLong
         ? `Too long to send. Remove ${formatCount(-remainingCount, 'character')}.`
         : `${formatCount(remainingCount, 'character')} left`}

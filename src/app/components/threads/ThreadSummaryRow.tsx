@@ -78,7 +78,7 @@ export function ThreadSummaryRow({ thread, name, avatar, time, summary, highligh
           <Text
             variant="secondary"
             color={unreadCount > 0 ? 'text' : 'textSecondary'}
-            numberOfLines={1}
+            numberOfLines={isLargeText ? 2 : 1}
             style={styles.text}
           >
             {showsDraft && (

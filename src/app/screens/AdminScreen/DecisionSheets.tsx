@@ -36,7 +36,7 @@ export function DecisionSheets({ decision, onClose }: Props) {
         destructive
         visible={decision?.state === 'done'}
         title={`Delete ${decision?.person.displayName}?`}
-        message="They are signed out and get one last mail as confirmation. This cannot be undone."
+        message="They are signed out and get one last e-mail as confirmation. This cannot be undone."
         confirmLabel="Delete for good"
         sendRequest={sendDecision}
         onClose={onClose}

@@ -4,6 +4,7 @@ import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { isOpen } from '../../../entities/appointments/appointment';
 import type { CalendarEntry } from '../../../entities/appointments/calendarEntries';
 import { Divider } from '../../components/Divider';
+import { FirstLineSlot } from '../../components/FirstLineSlot';
 import { MeetingButton } from '../../components/MeetingButton';
 import { Text } from '../../components/Text';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
@@ -37,12 +38,14 @@ export function AppointmentContent({ entry, entries }: Props) {
         contentContainerStyle={styles.content}
       >
         <View style={styles.titleRow}>
-          <View
-            style={[
-              styles.marker,
-              { backgroundColor: isCancelled ? colors.switchTrack : getSwatch(entry.title).marker },
-            ]}
-          />
+          <FirstLineSlot variant="title">
+            <View
+              style={[
+                styles.marker,
+                { backgroundColor: isCancelled ? colors.switchTrack : getSwatch(entry.title).marker },
+              ]}
+            />
+          </FirstLineSlot>
           <Text
             role="heading"
             variant="title"
@@ -78,7 +81,7 @@ export function AppointmentContent({ entry, entries }: Props) {
 const styles = StyleSheet.create({
   content: { gap: spacing.md, paddingTop: spacing.xs, paddingBottom: spacing.lg },
   titleRow: { flexDirection: 'row', gap: spacing.lg, paddingHorizontal: SCREEN_PADDING },
-  marker: { width: 14, height: 14, marginTop: 7, marginLeft: spacing.xs, marginRight: 2, borderRadius: 4 },
+  marker: { width: 14, height: 14, marginLeft: spacing.xs, marginRight: 2, borderRadius: 4 },
   title: { flex: 1 },
   cancelled: { textDecorationLine: 'line-through' },
   meeting: { paddingHorizontal: SCREEN_PADDING, paddingBottom: 2 },

@@ -2,6 +2,7 @@ import ChevronIcon from '@material-symbols/svg-400/rounded/chevron_right.svg';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { FirstLineSlot } from '../../components/FirstLineSlot';
 import { Icon, type IconSource } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -18,7 +19,9 @@ type Props = {
 export function FieldRow({ icon, note, action, children }: Props) {
   const content = (
     <>
-      <Icon source={icon} size={22} color="textSecondary" />
+      <FirstLineSlot variant="body">
+        <Icon source={icon} size={22} color="textSecondary" />
+      </FirstLineSlot>
       <View style={styles.texts}>
         <Text selectable={!action}>{children}</Text>
         {!!note && (
@@ -34,7 +37,9 @@ export function FieldRow({ icon, note, action, children }: Props) {
   return (
     <Touchable aria-label={action.label} hitSlop={6} onPress={action.onPress} style={styles.row}>
       {content}
-      <Icon source={ChevronIcon} size={22} color="textSecondary" />
+      <FirstLineSlot variant="body">
+        <Icon source={ChevronIcon} size={22} color="textSecondary" />
+      </FirstLineSlot>
     </Touchable>
   );
 }

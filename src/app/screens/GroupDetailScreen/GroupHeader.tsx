@@ -39,7 +39,13 @@ export function GroupHeader({ group, muted, compact, menu }: Props) {
     <>
       <BackHeader onBack={navigation.goBack} actions={actions}>
         {compact && (
-          <Text role="heading" variant="bodyStrong" numberOfLines={2} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+          <Text
+            role="heading"
+            variant="bodyStrong"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            style={styles.compactName}
+          >
             {group.name}
           </Text>
         )}
@@ -55,6 +61,7 @@ export function GroupHeader({ group, muted, compact, menu }: Props) {
 }
 
 const styles = StyleSheet.create({
+  compactName: { marginRight: spacing.sm },
   mutedMark: { paddingHorizontal: spacing.xs },
   meetingButton: { marginHorizontal: SCREEN_PADDING, marginTop: 14, marginBottom: 2 },
 });

@@ -55,7 +55,7 @@ export function GroupMenu({ group, thread, rights }: Props) {
         destructive
         visible={openSheet === 'leave'}
         title={`Leave ${group.name}?`}
-        message="You will lose its posts and your invitations to its future appointments. What you wrote stays. Only an employee in the group can add you again."
+        message="You will lose access to its posts and no longer be invited to its future appointments. What you wrote stays. Only an employee in the group can add you again."
         confirmLabel="Leave"
         sendRequest={() =>
           closeScreenAfter(updateMembers(session, group.id, { removedIds: [session.userId] }), 'You left the group')

@@ -44,7 +44,7 @@ export function MemberActions({ group, member, canManage, onClose }: Props) {
         destructive
         visible={memberToRemove !== undefined}
         title={`Remove ${memberToRemove?.displayName}?`}
-        message="They lose the posts and their invitations to the group’s future appointments. What they wrote stays."
+        message="They lose access to the group’s posts and are no longer invited to its future appointments. What they wrote stays."
         confirmLabel="Remove"
         sendRequest={async () =>
           memberToRemove && updateMembers(session, group.id, { removedIds: [memberToRemove.id] })

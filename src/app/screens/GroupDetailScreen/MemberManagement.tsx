@@ -66,7 +66,7 @@ export function MemberManagement({ group, members }: Props) {
         visible={openSheet === 'remove'}
         title="Remove members"
         verb="Remove"
-        note="They lose the posts and their invitations to the group’s future appointments."
+        note="They lose access to the group’s posts and are no longer invited to its future appointments."
         people={removableMembers}
         onSubmit={(removedIds) => updateMembers(session, group.id, { removedIds })}
         onClose={closeSheet}

@@ -5,6 +5,7 @@ import { getDateParts, getWeekdayName } from '../../../entities/dates';
 import { hasDayTexts, type IsoWeek, listMenuDays } from '../../../entities/news/menus';
 import type { Post } from '../../../entities/news/posts';
 import { ImageGrid } from '../../components/ImageGrid';
+import { DishList } from '../../components/news/DishList';
 import { COVER_ASPECT_RATIO } from '../../components/news/PostRow';
 import { Text } from '../../components/Text';
 import { MIN_TOUCH_TARGET, spacing } from '../../styles/metrics';
@@ -55,14 +56,13 @@ export function MenuSummary({ menu, week, initialDayIndex }: Props) {
           </Pressable>
         ))}
       </View>
-      <Text
-        aria-live="polite"
-        color={dayText ? 'text' : 'textSecondary'}
-        numberOfLines={MAX_LINE_COUNT}
-        style={styles.dishes}
-      >
-        {dayText || 'Nothing on the menu for this day'}
-      </Text>
+      <View aria-live="polite">
+        {dayText ? (
+          <DishList isExcerpt text={dayText} />
+        ) : (
+          <Text color="textSecondary">Nothing on the menu for this day</Text>
+        )}
+      </View>
     </>
   );
 }
@@ -80,5 +80,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.background,
   },
   selectedChip: { backgroundColor: colors.accent },
-  dishes: { lineHeight: 25 },
 }));

@@ -11,6 +11,7 @@ import { formatTimestamp } from '../../../entities/dates';
 import type { Notification, NotificationKind } from '../../../entities/notifications/notice';
 import { getNotificationBody } from '../../../entities/notifications/notifications';
 import type { Snapshot } from '../../../entities/snapshot';
+import { FirstLineSlot } from '../../components/FirstLineSlot';
 import { Icon, type IconSource } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -60,7 +61,11 @@ export function NotificationRow({ notification, isUnread, snapshot, onPress }: P
           {origin}
         </Text>
       </View>
-      {isUnread && <View style={styles.unreadDot} />}
+      {isUnread && (
+        <FirstLineSlot variant="bodyStrong">
+          <View style={styles.unreadDot} />
+        </FirstLineSlot>
+      )}
     </Touchable>
   );
 }
@@ -69,5 +74,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row', gap: spacing.md, paddingHorizontal: SCREEN_PADDING, paddingVertical: spacing.md },
   symbol: { width: 40, height: 40, alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
   texts: { flex: 1, gap: 3 },
-  unreadDot: { width: 9, height: 9, marginTop: 7, borderRadius: radius.pill, backgroundColor: colors.accent },
+  unreadDot: { width: 9, height: 9, borderRadius: radius.pill, backgroundColor: colors.accent },
 }));

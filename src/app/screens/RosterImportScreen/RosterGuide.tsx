@@ -8,7 +8,7 @@ import { createThemedStyles } from '../../styles/theme';
 const COLUMNS = [
   { heading: 'Name', example: 'Amira Yilmaz', rule: 'Required. “First name” and “Last name” work too.' },
   { heading: 'E-mail', example: 'amira@example.org', rule: 'Required. The invitation goes to this address.' },
-  { heading: 'Role', example: 'Participant', rule: 'Optional. Or Employee, Editor or Administrator.' },
+  { heading: 'Role', example: 'Participant', rule: 'Optional. Participant, Employee, Editor or Administrator.' },
   { heading: 'Group', example: 'Electronics 27', rule: 'Optional. A group that does not exist is created.' },
 ];
 
@@ -44,7 +44,7 @@ export function RosterGuide({ error }: Props) {
         ))}
       </View>
       <Text variant="secondary" color="textSecondary">
-        Up to 5,000 rows. Importing a file twice creates nothing twice.
+        Up to 5,000 rows. Importing the same file again creates no duplicates.
       </Text>
     </ScrollView>
   );

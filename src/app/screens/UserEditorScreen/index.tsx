@@ -21,7 +21,7 @@ import { useUserWrites } from '../../queries/managedUsers';
 import { RoleSection } from './RoleSection';
 
 function getEmailHint(user: ManagedUser | undefined): string {
-  if (!user) return 'They get a mail with a code to choose their own password.';
+  if (!user) return 'They get an e-mail with a code to choose their own password.';
   return user.active && !user.hasPassword ? 'A new address gets a new invitation.' : 'They sign in with this address.';
 }
 

@@ -42,6 +42,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     borderRadius: radius.sheet,
+    borderWidth: 1,
+    borderColor: colors.switchTrack,
     backgroundColor: colors.card,
     boxShadow: shadows.floating,
   },

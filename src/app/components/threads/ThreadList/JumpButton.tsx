@@ -45,6 +45,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     position: 'absolute',
     right: spacing.md,
     borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: colors.switchTrack,
     backgroundColor: colors.card,
     boxShadow: shadows.floating,
   },
