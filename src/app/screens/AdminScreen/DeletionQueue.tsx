@@ -27,7 +27,7 @@ export function DeletionQueue({ requests, users }: Props) {
     <>
       {requests.length === 0 ? (
         <EmptyState
-          illustration="lock"
+          illustration="bell"
           title="No deletion requests"
           message="You get a notification when someone asks for their data to be deleted."
         />

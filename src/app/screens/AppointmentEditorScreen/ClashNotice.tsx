@@ -6,6 +6,7 @@ import { useSession } from '../../contexts/SessionContext';
 import { useEntity } from '../../hooks/useCache';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useBusyUsers, type BusyUser } from '../../queries/busyUsers';
+import { spacing } from '../../styles/metrics';
 import { ClashSheet } from './ClashSheet';
 import { useOpenSheet } from './useOpenSheet';
 
@@ -35,7 +36,7 @@ export function ClashNotice({ values, inviteeIds, editedAppointmentId }: Props) 
         tone="neutral"
         message={isOnline ? 'Could not check who is busy' : 'You cannot see who is busy while offline'}
         trailingAction={isOnline ? { label: 'Try again', onPress: () => void refetch() } : undefined}
-        style={styles.banner}
+        style={styles.insetBanner}
       />
     );
   }
@@ -55,4 +56,6 @@ export function ClashNotice({ values, inviteeIds, editedAppointmentId }: Props) 
 
 const styles = StyleSheet.create({
   banner: { borderRadius: 0 },
+  // At the card's edge, the neutral fill would merge with the screen's background.
+  insetBanner: { marginHorizontal: spacing.md, marginBottom: spacing.md },
 });
