@@ -61,7 +61,7 @@ test('a swipe shows the previous week', async () => {
   await swipe(phone, 'right');
 
   await expect(getDayButton(phone, addDays(monday, -7))).toBeVisible();
-  await expect(phone.page.getByText('No appointments')).toBeVisible();
+  await expect(phone.page.getByRole('heading', { name: 'No appointments' })).toBeVisible();
 });
 
 test('the week view is remembered after a restart', async () => {

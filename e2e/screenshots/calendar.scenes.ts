@@ -52,7 +52,7 @@ test('first load and an empty calendar', async ({ openPhone }) => {
   await captureScene(phone, 'load-failed');
 
   await phone.goOnline();
-  await expect(phone.page.getByText('No appointments')).toBeVisible();
+  await expect(phone.page.getByRole('heading', { name: 'No appointments' })).toBeVisible();
   await captureScene(phone, 'week-empty');
 });
 
