@@ -33,11 +33,17 @@ export function ListRow({
   disabled = false,
   ...accessibilityProps
 }: Props) {
+  // `description` keeps its contrast, since it says why the row is disabled.
+  const disabledStyle = disabled && styles.disabled;
   const content = (
     <>
-      {icon && <Icon source={icon} size={22} color={destructive ? 'danger' : 'textSecondary'} />}
+      {icon && (
+        <View style={disabledStyle}>
+          <Icon source={icon} size={22} color={destructive ? 'danger' : 'textSecondary'} />
+        </View>
+      )}
       <View style={styles.texts}>
-        <View style={styles.titleLine}>
+        <View style={[styles.titleLine, disabledStyle]}>
           <Text color={destructive ? 'danger' : 'text'} style={styles.shrinking}>
             {title}
           </Text>
@@ -53,9 +59,9 @@ export function ListRow({
           </Text>
         )}
       </View>
-      {trailing}
+      {!!trailing && <View style={disabledStyle}>{trailing}</View>}
       {hasChevron && (
-        <View style={styles.chevron}>
+        <View style={[styles.chevron, disabledStyle]}>
           <Icon source={ChevronIcon} size={22} color="textSecondary" />
         </View>
       )}
@@ -66,12 +72,7 @@ export function ListRow({
     return <View style={styles.row}>{content}</View>;
   }
   return (
-    <Touchable
-      {...accessibilityProps}
-      disabled={disabled}
-      onPress={() => onPress()}
-      style={[styles.row, disabled && styles.disabled]}
-    >
+    <Touchable {...accessibilityProps} disabled={disabled} onPress={() => onPress()} style={styles.row}>
       {content}
     </Touchable>
   );
