@@ -10,7 +10,7 @@ function exitWithMessage(message: string): never {
 }
 
 if (spawnSync(pythonPath, ['-c', 'import skillyard']).status !== 0) {
-  exitWithMessage("The server's packages are not installed. Run: poetry -C server install");
+  exitWithMessage("The server's packages are not installed. Run: (cd server && poetry install)");
 }
 if (!URL.canParse(databaseUrl)) {
   exitWithMessage('DATABASE_URL must have the form postgresql://user:password@host:port/database');

@@ -1,7 +1,6 @@
 import asyncio
 import subprocess
 import sys
-from pathlib import Path
 
 import pytest
 
@@ -28,7 +27,7 @@ def clock():
 @pytest.mark.parametrize("role", ["editor", "admin"])
 async def test_generated_requests_get_documented_responses(server_url, create_user, role, tmp_path):
     user = await create_user(role)
-    command = [Path(sys.executable).with_name("schemathesis"), "run", f"{server_url}/openapi.json"]
+    command = [sys.executable, "-m", "schemathesis.cli", "run", f"{server_url}/openapi.json"]
 
     result = await asyncio.to_thread(
         subprocess.run,
