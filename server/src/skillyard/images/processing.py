@@ -2,7 +2,6 @@
 
 from dataclasses import dataclass
 from io import BytesIO
-from tempfile import TemporaryFile
 
 from PIL import Image, ImageCms, ImageOps, UnidentifiedImageError
 from pillow_heif import register_heif_opener
@@ -118,8 +117,7 @@ def _convert_cmyk_to_srgb(image: Image.Image) -> Image.Image:
 
 
 def _encode_image(image: Image.Image, *, output_format: str, quality: int) -> bytes:
-    # Pillow's JPEG encoder releases the GIL only when it writes to a file descriptor.
-    with TemporaryFile() as output:
+    # In memory, because Pillow ignores a short write to a file and a full disk would truncate the image.
+    with BytesIO() as output:
         image.save(output, output_format, quality=quality, icc_profile=image.info["icc_profile"])
-        output.seek(0)
-        return output.read()
+        return output.getvalue()
